@@ -1,0 +1,4 @@
+import type { setupTexts as english } from "../en/setup";
+import type { Translation } from "../translation";
+
+export const setupTexts: Translation<typeof english> = {};
