@@ -1,0 +1,11 @@
+import { StyleSheet, View } from "react-native";
+
+import { radii, spacing } from "@/theme/tokens";
+
+export function Dot({ color }: { readonly color: string }) {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({
+  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.full },
+});

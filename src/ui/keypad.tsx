@@ -1,0 +1,117 @@
+import Eraser01Icon from "@hugeicons/core-free-icons/Eraser01Icon";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { useTheme } from "@/theme/theme-provider";
+import { radii, spacing, touchTargets } from "@/theme/tokens";
+
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+import { useHaptic } from "./use-haptic";
+
+const DIGIT_ROWS = [
+  ["1", "2", "3"],
+  ["4", "5", "6"],
+  ["7", "8", "9"],
+];
+
+interface KeypadProps {
+  readonly onDigit: (digit: string) => void;
+  readonly onBackspace: () => void;
+  /** Called for a long press on backspace. */
+  readonly onClear?: () => void;
+  /** The key to the right of 0. */
+  readonly actionKey?: { readonly label: string; readonly onPress: () => void };
+  readonly isDisabled?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** The keys grow with the height that `style` gives the keypad. */
+export function Keypad({
+  onDigit,
+  onBackspace,
+  onClear,
+  actionKey,
+  isDisabled,
+  style,
+}: KeypadProps) {
+  const { t } = useTranslation();
+
+  function renderDigitKey(digit: string) {
+    return (
+      <Key key={digit} label={digit} isDisabled={isDisabled} onPress={() => onDigit(digit)}>
+        <Text variant="title">{digit}</Text>
+      </Key>
+    );
+  }
+
+  return (
+    <View style={[styles.keypad, style]}>
+      {DIGIT_ROWS.map((digits) => (
+        <View key={digits.join("")} style={styles.row}>
+          {digits.map(renderDigitKey)}
+        </View>
+      ))}
+      <View style={styles.row}>
+        <Key
+          label={t("common.backspace")}
+          isDisabled={isDisabled}
+          onPress={onBackspace}
+          onLongPress={onClear}
+        >
+          <Icon icon={Eraser01Icon} size="large" />
+        </Key>
+        {renderDigitKey("0")}
+        {actionKey ? (
+          <Key label={actionKey.label} isDisabled={isDisabled} onPress={actionKey.onPress}>
+            <Text variant="heading" numberOfLines={1}>
+              {actionKey.label}
+            </Text>
+          </Key>
+        ) : (
+          <View style={styles.key} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface KeyProps {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly onLongPress?: () => void;
+  readonly isDisabled?: boolean;
+  readonly children: ReactNode;
+}
+
+function Key({ onPress, ...touchableProps }: KeyProps) {
+  const { colors } = useTheme();
+  const playHaptic = useHaptic();
+
+  function handlePress() {
+    playHaptic("tap");
+    onPress();
+  }
+
+  return (
+    <Touchable
+      {...touchableProps}
+      onPress={handlePress}
+      style={[styles.key, { backgroundColor: colors.surfaceMuted }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { gap: spacing.sm },
+  row: { flexDirection: "row", flexGrow: 1, gap: spacing.sm },
+  key: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: touchTargets.large,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,85 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { useTheme } from "@/theme/theme-provider";
+import { radii, spacing, touchTargets } from "@/theme/tokens";
+
+import type { Option, OptionValue } from "./option";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+interface SegmentedControlProps<Value extends OptionValue> {
+  readonly label: string;
+  readonly options: readonly Option<Value>[];
+  readonly value: Value | null;
+  readonly onChange: (value: Value) => void;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>) {
+  const { colors, scheme } = useTheme();
+  const selectedSurface = {
+    backgroundColor: scheme === "dark" ? colors.controlBorder : colors.surface,
+    borderColor: colors.controlBorder,
+  };
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }, style]}
+    >
+      <View style={[styles.outline, { borderColor: colors.border }]} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            feedback="fade"
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && selectedSurface]}>
+              <Text
+                weight="medium"
+                tone={isSelected ? "primary" : "secondary"}
+                align="center"
+                numberOfLines={2}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", paddingHorizontal: spacing.xs, borderRadius: radii.control },
+  // A border on the track itself would make the control higher than the buttons beside it.
+  outline: { ...StyleSheet.absoluteFill, borderWidth: 1, borderRadius: radii.control },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: touchTargets.regular,
+    minWidth: touchTargets.regular,
+    paddingVertical: spacing.xs,
+  },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: "transparent",
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type DimensionValue, type StyleProp, type ViewStyle } from "react-native";
+
+import { useTheme } from "@/theme/theme-provider";
+import { radii, spacing } from "@/theme/tokens";
+
+import { Card } from "./card";
+import { FadeIn } from "./fade-in";
+import { Column } from "./stack";
+
+interface SkeletonProps {
+  readonly width?: DimensionValue;
+  readonly height?: number;
+}
+
+export function Skeleton({ width = "100%", height = spacing.lg }: SkeletonProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={{ width, height, borderRadius: radii.bar, backgroundColor: colors.border }} />
+  );
+}
+
+interface SkeletonGroupProps {
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
+}
+
+/** Presents its skeletons to screen readers as one loading indicator. */
+export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
+  const { t } = useTranslation();
+  return (
+    <FadeIn
+      accessible
+      role="progressbar"
+      aria-busy
+      aria-label={t("common.loading")}
+      style={[{ gap: spacing.lg }, style]}
+    >
+      {children}
+    </FadeIn>
+  );
+}
+
+export function SkeletonCard({ rowCount = 3 }: { readonly rowCount?: number }) {
+  return (
+    <Card>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Column key={index} gap="sm">
+          <Skeleton width="40%" />
+          <Skeleton width="75%" height={spacing.md} />
+        </Column>
+      ))}
+    </Card>
+  );
+}
