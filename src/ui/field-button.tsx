@@ -23,8 +23,8 @@ export function FieldValue({ text, placeholder, dotColor, icon }: FieldValueProp
       {dotColor !== undefined && <Dot color={dotColor} />}
       <Text
         tone={text === undefined ? "secondary" : "primary"}
-        numberOfLines={1}
-        style={{ flex: 1 }}
+        numberOfLines={2}
+        style={{ flex: 1, minWidth: 0 }}
       >
         {text ?? placeholder ?? t("common.choose")}
       </Text>

@@ -63,6 +63,7 @@ function splitIntoRows(tiles: readonly FigureTile[], columnCount: number): Figur
 
 function Tile({ tile, hasDivider }: { readonly tile: FigureTile; readonly hasDivider: boolean }) {
   const { colors } = useTheme();
+  const { hasTwoPanes } = useLayout();
   const { label, value, tone, caption, badge, onPress } = tile;
   const accessibilityLabel = [label, value, badge?.label, caption].filter(Boolean).join(", ");
   const tileStyle = [styles.tile, hasDivider && { borderLeftWidth: 1, borderColor: colors.border }];
@@ -72,11 +73,17 @@ function Tile({ tile, hasDivider }: { readonly tile: FigureTile; readonly hasDiv
         <Text variant="small" tone="secondary" style={styles.label}>
           {label}
         </Text>
-        {badge && <Badge {...badge} />}
+        {badge && hasTwoPanes && <Badge {...badge} />}
       </Row>
       <Text variant="title" tone={tone} isTabular>
         {value}
       </Text>
+      {/* In a narrow tile, a badge beside the label would wrap and misalign the values. */}
+      {badge && !hasTwoPanes && (
+        <Row>
+          <Badge {...badge} />
+        </Row>
+      )}
       {caption !== undefined && (
         <Text variant="caption" tone="secondary">
           {caption}

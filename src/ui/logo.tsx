@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import Svg, { Rect } from "react-native-svg";
+import Svg, { G, Path, Rect } from "react-native-svg";
 
 import { useTheme } from "@/theme/theme-provider";
 
@@ -9,10 +9,10 @@ export function Logo({ size = 40 }: { readonly size?: number }) {
     <View accessible role="img" aria-label="Taktlog">
       <Svg width={size} height={size} viewBox="0 0 40 40">
         <Rect width={40} height={40} rx={10} fill={colors.primary} />
-        <Rect x={10} y={11} width={20} height={4} rx={2} fill={colors.onPrimary} />
-        <Rect x={10} y={18} width={12} height={4} rx={2} fill={colors.onPrimary} />
-        <Rect x={24} y={18} width={6} height={4} rx={2} fill={colors.success.fill} />
-        <Rect x={10} y={25} width={16} height={4} rx={2} fill={colors.onPrimary} />
+        <G strokeWidth={4} strokeLinecap="round">
+          <Path d="M12 13H28M12 20H20M12 27H24" stroke={colors.onPrimary} />
+          <Path d="M26 20H28" stroke={colors.success.fill} />
+        </G>
       </Svg>
     </View>
   );

@@ -11,7 +11,7 @@ import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 import { ScrollPane } from "./scroll-pane";
 
 /** The bottom padding that lets a list scroll clear of `Screen.floatingAction`. */
-export const FLOATING_ACTION_CLEARANCE = touchTargets.large + 2 * spacing.lg;
+export const FLOATING_ACTION_CLEARANCE = touchTargets.large + spacing.lg + spacing.xl;
 
 interface ScreenProps extends ScreenHeaderProps {
   /** The main buttons: in a bottom bar on phones, and in the header before `trailing` otherwise. */

@@ -105,6 +105,7 @@ function SheetPanel({
             enablePanDownToClose={!isDirty}
             enableContentPanningGesture={false}
             enableOverDrag={false}
+            overDragResistanceFactor={0}
             onClose={handleSwipedClosed}
             handleComponent={SheetHandle}
             backgroundComponent={null}

@@ -34,7 +34,8 @@ export function SwitchRow({
   isDisabled,
   style,
 }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const thumbColor = scheme === "dark" && !value ? colors.textPrimary : colors.surface;
   const playHaptic = useHaptic();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -69,7 +70,7 @@ export function SwitchRow({
       <View
         style={[styles.track, { backgroundColor: value ? colors.primary : colors.controlBorder }]}
       >
-        <Animated.View style={[styles.thumb, { backgroundColor: colors.surface }, thumbStyle]} />
+        <Animated.View style={[styles.thumb, { backgroundColor: thumbColor }, thumbStyle]} />
       </View>
     </Touchable>
   );

@@ -22,6 +22,7 @@ export function TextInput({ value, onChangeText, multiline, ...inputProps }: Tex
   // the previous text in that commit and move the caret, so the typed text bridges it.
   const [typedText, setTypedText] = useState<string | null>(null);
   useLayoutEffect(() => {
+    // oxlint-disable-next-line react/set-state-in-effect -- The reset must follow that commit.
     if (typedText !== null) setTypedText(null);
   }, [typedText]);
 
