@@ -23,8 +23,8 @@ export function FieldValue({ text, placeholder, dotColor, icon }: FieldValueProp
       {dotColor !== undefined && <Dot color={dotColor} />}
       <Text
         tone={text === undefined ? "secondary" : "primary"}
-        numberOfLines={2}
-        style={{ flex: 1, minWidth: 0 }}
+        numberOfLines={1}
+        style={{ flex: 1 }}
       >
         {text ?? placeholder ?? t("common.choose")}
       </Text>
