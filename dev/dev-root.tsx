@@ -1,9 +1,10 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from "react";
-import { ActivityIndicator, StyleSheet, Text, View } from "react-native";
+import { ActivityIndicator, Platform, StyleSheet, Text, View } from "react-native";
 
 import { createAppRoot } from "@/app-root";
 
 import { openBrowserEnvironment } from "./browser/browser-environment";
+import { openDeviceEnvironment } from "./device-environment";
 import { prepareScenario } from "./prepare-scenario";
 
 type StartupState =
@@ -12,8 +13,9 @@ type StartupState =
   | { readonly status: "ready"; readonly AppRoot: ComponentType };
 
 async function loadAppRoot(): Promise<ComponentType> {
-  const environment = await openBrowserEnvironment();
-  return createAppRoot(await prepareScenario(environment.scenarioName, environment.services));
+  const openEnvironment = Platform.OS === "web" ? openBrowserEnvironment : openDeviceEnvironment;
+  const { scenarioName, services } = await openEnvironment();
+  return createAppRoot(await prepareScenario(scenarioName, services));
 }
 
 export function DevRoot(): ReactElement {

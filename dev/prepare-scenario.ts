@@ -7,7 +7,7 @@ const SEEDED_KEY = "seeded";
 
 export interface DevEnvironment {
   readonly scenarioName: ScenarioName;
-  /** The file storages are already specific to `scenarioName`; the databases are not. */
+  /** `documentFiles` is already specific to `scenarioName`; the databases are not. */
   readonly services: Services;
 }
 

@@ -66,8 +66,7 @@ export function createMapFileStorage(fileMap: FileMap): FileStorage {
       await Promise.all(filePaths.map((filePath) => fileMap.deleteFile(filePath)));
     },
     async openWriter(path) {
-      // As on a device, the file exists from the moment that it is opened.
-      await fileMap.setFile(path, new Uint8Array());
+      // As on a device, the file appears at `path` when the writer is closed.
       const chunks: Uint8Array[] = [];
       return {
         async write(bytes) {

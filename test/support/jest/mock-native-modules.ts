@@ -2,6 +2,12 @@ import "react-native-gesture-handler/jestSetup";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 
+// The published mock returns the same UUID at every call.
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  randomUUID: jest.requireActual("node:crypto").randomUUID,
+}));
+
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
