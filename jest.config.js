@@ -51,7 +51,7 @@ function createNativeProject(platform, testMatch) {
 
 module.exports = {
   // The first screen test of a run with an empty transform cache compiles React Native.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     nodeProject,
     createNativeProject("android", [CROSS_PLATFORM_TESTS, "<rootDir>/test/**/*.test.tsx"]),

@@ -18,10 +18,14 @@ export default defineConfig({
     locale: "en-GB",
     viewport: { width: 1280, height: 800 },
     actionTimeout: 10_000,
-    screenshot: "only-on-failure",
   },
   projects: [
-    { name: "e2e", testDir: "test/e2e", testMatch: "*.spec.ts" },
+    {
+      name: "e2e",
+      testDir: "test/e2e",
+      testMatch: "*.spec.ts",
+      use: { screenshot: "only-on-failure" },
+    },
     { name: "screenshots", testDir: "test/screenshots", testMatch: "*.shots.ts" },
   ],
   webServer: {

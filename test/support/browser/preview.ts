@@ -44,3 +44,16 @@ export async function confirmDateTime(page: Page, value: string): Promise<void> 
   await picker.locator("input").fill(value);
   await picker.getByRole("button", { name: "OK" }).click();
 }
+
+/** Waits until the markup has been unchanged for 400 ms, or for 5 s if it keeps changing. */
+export async function waitForStableContent(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    const deadlineMs = performance.now() + 5000;
+    let previousHtml: string;
+    do {
+      previousHtml = document.body.innerHTML;
+      await new Promise((resolve) => setTimeout(resolve, 400));
+      await document.fonts.ready;
+    } while (document.body.innerHTML !== previousHtml && performance.now() < deadlineMs);
+  });
+}

@@ -1,0 +1,4 @@
+import { defineShot } from "./define-shot";
+
+defineShot({ name: "not-found", state: "other", url: "/missing", scenario: "empty" });
+defineShot({ name: "start-loading", state: "other", scenario: "slow-storage" });
