@@ -1,0 +1,135 @@
+import * as Schema from "effect/Schema";
+
+import { validateDay } from "./calendar";
+import {
+  calculateEffectiveness,
+  type DailyWindowTotals,
+  getLossPerHour,
+  sumWindowTotals,
+  WINDOW_MS,
+  WindowTotals,
+} from "./effectiveness";
+import { collectFailures, type Failure } from "./failure";
+import { Day, Id, Instant, Minutes, Percent } from "./field-schemas";
+import { MAX_NAME_LENGTH } from "./limits";
+import { toEpochMs } from "./time";
+import { validateInteger, validateName, validateText } from "./typed-input";
+
+export const ACTION_STATUSES = ["open", "in_progress", "done", "verified", "ineffective"] as const;
+export type ActionStatus = (typeof ACTION_STATUSES)[number];
+
+/** The statuses that people set. Only `applyMeasurement` sets the other two. */
+export type ManualActionStatus = "open" | "in_progress" | "done";
+
+const EarlierResult = Schema.Struct({
+  doneAt: Instant,
+  baselineTotals: WindowTotals,
+  resultTotals: WindowTotals,
+});
+export type EarlierResult = typeof EarlierResult.Type;
+
+export const Action = Schema.Struct({
+  id: Id,
+  machineId: Id,
+  reasonId: Id,
+  title: Schema.String,
+  description: Schema.String,
+  owner: Schema.String,
+  dueDate: Day,
+  progressPct: Percent,
+  status: Schema.Literals(ACTION_STATUSES),
+  createdAt: Instant,
+  /** Present exactly while `status` is "done", "verified" or "ineffective". */
+  doneAt: Schema.optional(Instant),
+  baselineLossPerHour: Schema.optional(Minutes),
+  resultLossPerHour: Schema.optional(Minutes),
+  baselineTotals: Schema.optional(WindowTotals),
+  /** Present once the result window has ended. */
+  resultTotals: Schema.optional(WindowTotals),
+  /** The finished measurements from before each reopening, oldest first. */
+  earlierResults: Schema.Array(EarlierResult),
+});
+export type Action = typeof Action.Type;
+
+export interface ActionFields extends Pick<
+  Action,
+  "reasonId" | "title" | "description" | "owner" | "dueDate" | "progressPct"
+> {
+  readonly status: ManualActionStatus;
+  /** For the status "done". Defaults to the stored value, or else to now. */
+  readonly doneAtMs?: number;
+}
+
+function validateDoneAt({ status, doneAtMs }: ActionFields, nowMs: number): Failure | null {
+  if (status !== "done" || doneAtMs === undefined) return null;
+  if (!(doneAtMs >= 0)) return { code: "invalidDate" };
+  return doneAtMs > nowMs ? { code: "dateInFuture" } : null;
+}
+
+export function validateActionFields(fields: ActionFields, nowMs: number): Failure[] {
+  return collectFailures({
+    title: validateName(fields.title),
+    reasonId: fields.reasonId === "" ? { code: "required" } : null,
+    description: validateText(fields.description),
+    owner: validateText(fields.owner, MAX_NAME_LENGTH),
+    dueDate: validateDay(fields.dueDate),
+    progressPct: validateInteger(fields.progressPct, 0, 100),
+    doneAt: validateDoneAt(fields, nowMs),
+  });
+}
+
+export function isActionOverdue(action: Action, today: string): boolean {
+  return action.doneAt === undefined && action.dueDate < today;
+}
+
+export function hasResultWindowEnded(doneAt: string, nowMs: number): boolean {
+  return nowMs >= toEpochMs(doneAt) + WINDOW_MS;
+}
+
+export function isBeingMeasured(action: Action): boolean {
+  return action.doneAt !== undefined && action.resultTotals === undefined;
+}
+
+/** Tells whether the clock has crossed day 14, in either direction, since the last measurement. */
+export function isMeasurementOutdated(action: Action, nowMs: number): boolean {
+  if (action.doneAt === undefined) return false;
+  return hasResultWindowEnded(action.doneAt, nowMs) === isBeingMeasured(action);
+}
+
+export function applyMeasurement(
+  action: Action & { readonly doneAt: string },
+  { baselineDays, resultDays }: DailyWindowTotals,
+  nowMs: number,
+): Action {
+  const baselineTotals = sumWindowTotals(baselineDays);
+  const measuring: Action = {
+    ...action,
+    status: "done",
+    baselineTotals,
+    baselineLossPerHour: getLossPerHour(baselineTotals),
+    resultTotals: undefined,
+    resultLossPerHour: undefined,
+  };
+  if (!hasResultWindowEnded(action.doneAt, nowMs)) return measuring;
+  const resultTotals = sumWindowTotals(resultDays);
+  const { status } = calculateEffectiveness({ baselineTotals, resultTotals });
+  return { ...measuring, status, resultTotals, resultLossPerHour: getLossPerHour(resultTotals) };
+}
+
+/** Removes the completion. A finished measurement moves to `earlierResults`. */
+export function clearCompletion(action: Action): Action {
+  const { doneAt, baselineTotals, resultTotals, earlierResults } = action;
+  const isFinished =
+    doneAt !== undefined && baselineTotals !== undefined && resultTotals !== undefined;
+  return {
+    ...action,
+    doneAt: undefined,
+    baselineTotals: undefined,
+    baselineLossPerHour: undefined,
+    resultTotals: undefined,
+    resultLossPerHour: undefined,
+    earlierResults: isFinished
+      ? [...earlierResults, { doneAt, baselineTotals, resultTotals }]
+      : earlierResults,
+  };
+}
