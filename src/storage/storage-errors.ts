@@ -1,0 +1,30 @@
+import type { Failure } from "@/domain/failure";
+
+/** SQLite, POSIX, Foundation and IndexedDB each report a full disk in their own words. */
+const STORAGE_FULL_PATTERN = /SQLITE_FULL|disk is full|ENOSPC|no space|enough space|quota/i;
+
+/** Ends a command from inside the storage layer with a failure that the screen can name. */
+export class StorageError extends Error {
+  readonly failure: Failure;
+
+  constructor(message: string, failure: Failure) {
+    super(message);
+    this.name = "StorageError";
+    this.failure = failure;
+  }
+}
+
+export function createUnreadableError(key: string): StorageError {
+  return new StorageError(`Value for key "${key}" does not match its schema`, {
+    code: "valueUnreadable",
+    key,
+  });
+}
+
+export function toFailure(error: unknown): Failure {
+  if (error instanceof StorageError) return error.failure;
+  const detail = String(error);
+  return STORAGE_FULL_PATTERN.test(detail)
+    ? { code: "storageFull" }
+    : { code: "storageFailed", detail };
+}
