@@ -1,0 +1,212 @@
+import { removeBreakdown, validateBreakdownDetails } from "@/domain/breakdown";
+import { getBreakdownRange } from "@/domain/breakdown-split";
+import type { Breakdown } from "@/domain/day-record";
+import { createFailure, createSuccess, type Result, SUCCESS } from "@/domain/failure";
+import type { Machine } from "@/domain/machine";
+import { floorToMinute, MINUTE_MS, toEpochMs, toInstant } from "@/domain/time";
+import { stageCleanup, stagePhotoRetention } from "@/storage/cleanup";
+import { readDay, readDayRange } from "@/storage/day-records";
+import { createPhotoUri, getPhotoPath } from "@/storage/photo-paths";
+import { commitVersioned } from "@/storage/schema-version";
+
+import { stageCapturedDays } from "./action-measurement";
+import type { AppStore, StoreContext } from "./app-store";
+import { planBreakdownChange } from "./breakdown-change";
+import { findBreakdown, getTouchedDays, readOngoingBreakdown } from "./breakdown-reads";
+import { resumeCleanup } from "./lifecycle";
+import { createNotFoundError, readMachine, updateMachine } from "./machine-reads";
+import { runCommand } from "./run-command";
+import { syncSchedule } from "./schedule-sync";
+
+export type BreakdownPhoto =
+  /** One of the breakdown's `photoUris`. */
+  | { readonly kind: "stored"; readonly uri: string }
+  /** The absolute URI of a temporary file. Saving copies it and leaves the original to the caller. */
+  | { readonly kind: "new"; readonly uri: string };
+
+export interface BreakdownInput {
+  /** The form creates the id of a new breakdown. */
+  readonly id: string;
+  readonly machineId: string;
+  readonly reasonId: string;
+  readonly startMs: number;
+  /** `null` for an ongoing breakdown. */
+  readonly durationMin: number | null;
+  readonly comment: string;
+  readonly authorInitials: string;
+  readonly photos: readonly BreakdownPhoto[];
+}
+
+/** The user's answer to the failure "sameStopUnanswered". */
+export interface SameStopOptions {
+  readonly isSameStop?: boolean;
+}
+
+interface PhotoCopy {
+  readonly sourceUri: string;
+  readonly photoUri: string;
+}
+
+async function readBreakdown(
+  context: StoreContext,
+  machineId: string,
+  id: string,
+): Promise<Breakdown> {
+  await readMachine(context.repository, machineId);
+  const breakdown = await findBreakdown(context.repository, machineId, id);
+  if (breakdown === undefined) throw createNotFoundError("breakdown", id);
+  return breakdown;
+}
+
+/** Keeps `ongoingBreakdownId` in step with the breakdown `id`. */
+async function stageOngoingState(
+  { repository }: StoreContext,
+  machine: Machine,
+  id: string,
+  isOngoing: boolean,
+): Promise<void> {
+  if (isOngoing === (machine.ongoingBreakdownId === id)) return;
+  await updateMachine(repository, machine.id, { ongoingBreakdownId: isOngoing ? id : undefined });
+}
+
+/** Commits the target paths as pending cleanup before copying, so that no file can be orphaned. */
+async function copyPhotos(context: StoreContext, copies: readonly PhotoCopy[]): Promise<void> {
+  if (copies.length === 0) return;
+  const { repository, services, databaseName } = context;
+  const photoUris = copies.map(({ photoUri }) => photoUri);
+  await stageCleanup(repository, { photoUris });
+  await commitVersioned(repository);
+  for (const { sourceUri, photoUri } of copies) {
+    await services.documentFiles.copyFrom(sourceUri, getPhotoPath(databaseName, photoUri));
+  }
+  await stagePhotoRetention(repository, photoUris);
+}
+
+function assignPhotoUris(
+  { services }: StoreContext,
+  { machineId, photos }: BreakdownInput,
+  stored: Breakdown | undefined,
+): { readonly photoUris: string[]; readonly copies: PhotoCopy[] } {
+  const photoUris: string[] = [];
+  const copies: PhotoCopy[] = [];
+  for (const { kind, uri } of photos) {
+    if (kind === "new") {
+      const photoUri = createPhotoUri(machineId, services.crypto.createId());
+      copies.push({ sourceUri: uri, photoUri });
+      photoUris.push(photoUri);
+    } else if (stored?.photoUris.includes(uri) === true) photoUris.push(uri);
+  }
+  return { photoUris, copies };
+}
+
+async function stageBreakdown(
+  context: StoreContext,
+  input: BreakdownInput,
+  stored: Breakdown | undefined,
+  { isSameStop }: SameStopOptions,
+): Promise<Result<Breakdown>> {
+  const { repository, nowMs } = context;
+  const [detailFailure] = validateBreakdownDetails(input);
+  if (detailFailure !== undefined) return createFailure(detailFailure);
+  if (!(input.startMs >= 0)) return createFailure({ code: "invalidDate", field: "start" });
+  const { id, machineId, reasonId, durationMin } = input;
+  const machine = await readMachine(repository, machineId);
+  const reason = (await repository.lossReasons.read()).find(
+    (candidate) => candidate.id === reasonId && candidate.machineId === machineId,
+  );
+  if (reason === undefined) return createFailure({ code: "required", field: "reasonId" });
+  if (machine.archived && (stored === undefined || durationMin === null)) {
+    return createFailure({ code: "machineArchived" });
+  }
+  await syncSchedule(context, machine);
+
+  const { photoUris, copies } = assignPhotoUris(context, input, stored);
+  const startMs = floorToMinute(input.startMs);
+  const isStartKept = stored !== undefined && toEpochMs(stored.start) === startMs;
+  const draft = {
+    id,
+    machineId,
+    reasonId,
+    category: reason.category,
+    start: isStartKept ? stored.start : toInstant(startMs),
+    durationMin,
+    comment: input.comment.trim(),
+    authorInitials: input.authorInitials.trim() || undefined,
+    photoUris,
+    createdAt: stored?.createdAt ?? toInstant(nowMs),
+    updatedAt: toInstant(nowMs),
+  };
+  const change = await planBreakdownChange(context, { machine, draft, stored, isSameStop });
+  if (!change.ok) return change;
+
+  await copyPhotos(context, copies);
+  await stageCapturedDays(context, machineId, change.value.records);
+  await stageOngoingState(context, machine, id, durationMin === null);
+  const removedPhotoUris = stored?.photoUris.filter((uri) => !photoUris.includes(uri));
+  await stageCleanup(repository, { photoUris: removedPhotoUris });
+  return createSuccess(change.value.breakdown);
+}
+
+async function runWithCleanup<Value>(
+  store: AppStore,
+  command: (context: StoreContext) => Promise<Result<Value>>,
+): Promise<Result<Value>> {
+  const result = await runCommand(store, command);
+  await resumeCleanup(store);
+  return result;
+}
+
+/** Creates the breakdown, or replaces the one with `input.id`, and allocates its minutes. */
+export function saveBreakdown(
+  store: AppStore,
+  input: BreakdownInput,
+  options: SameStopOptions & { readonly isNew: boolean },
+): Promise<Result<Breakdown>> {
+  return runWithCleanup(store, async (context) => {
+    const stored = options.isNew
+      ? undefined
+      : await readBreakdown(context, input.machineId, input.id);
+    return stageBreakdown(context, input, stored, options);
+  });
+}
+
+/** Ends the machine's ongoing breakdown at `endMs`, by default now and after at least one minute. */
+export function endBreakdown(
+  store: AppStore,
+  machineId: string,
+  options: SameStopOptions & { readonly endMs?: number } = {},
+): Promise<Result<Breakdown>> {
+  return runCommand(store, async (context) => {
+    const machine = await readMachine(context.repository, machineId);
+    const stored = await readOngoingBreakdown(context.repository, machine);
+    if (stored === undefined) return createFailure({ code: "notFound" });
+    const startMs = toEpochMs(stored.start);
+    const endMs = options.endMs ?? Math.max(context.nowMs, startMs + MINUTE_MS);
+    const input: BreakdownInput = {
+      ...stored,
+      startMs,
+      durationMin: (floorToMinute(endMs) - startMs) / MINUTE_MS,
+      authorInitials: stored.authorInitials ?? "",
+      photos: stored.photoUris.map((uri) => ({ kind: "stored", uri })),
+    };
+    return stageBreakdown(context, input, stored, options);
+  });
+}
+
+export function deleteBreakdown(store: AppStore, machineId: string, id: string): Promise<Result> {
+  return runWithCleanup(store, async (context) => {
+    const { repository } = context;
+    const breakdown = await readBreakdown(context, machineId, id);
+    // Rejects if the record that holds the breakdown is unreadable.
+    await readDay(repository, machineId, breakdown.productionDay);
+    const touchedDays = getTouchedDays(getBreakdownRange(breakdown));
+    const { records } = await readDayRange(repository, machineId, touchedDays);
+    const changedRecords = records
+      .map((record) => removeBreakdown(record, id))
+      .filter((record) => !records.includes(record));
+    await stageCapturedDays(context, machineId, changedRecords);
+    await stageOngoingState(context, await readMachine(repository, machineId), id, false);
+    await stageCleanup(repository, { photoUris: breakdown.photoUris });
+    return SUCCESS;
+  });
+}

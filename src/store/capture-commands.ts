@@ -1,0 +1,104 @@
+import {
+  applyCapture,
+  buildCapture,
+  type CaptureContext,
+  type CaptureEntry,
+  createZeroEntry,
+  getDefaultProductId,
+  getPossiblePcs,
+  isFilledByBreakdowns,
+  isPieceCountPlausible,
+  validateCaptureEntry,
+  validateCaptureTime,
+} from "@/domain/capture";
+import { groupBy } from "@/domain/collection";
+import type { DayRecord, Interval } from "@/domain/day-record";
+import { createFailure, type Result, SUCCESS } from "@/domain/failure";
+import type { Machine } from "@/domain/machine";
+import { addDays } from "@/domain/time";
+import { readDays } from "@/storage/day-records";
+
+import { stageCapturedDays } from "./action-measurement";
+import type { AppStore, StoreContext } from "./app-store";
+import {
+  findInterval,
+  type IntervalReference,
+  readCaptureSource,
+  readDaySource,
+} from "./capture-reads";
+import { updateMachine } from "./machine-reads";
+import { runCommand } from "./run-command";
+
+/** Makes the product of `captured` the machine's current one, unless a later capture exists. */
+async function updateCurrentProduct(
+  { repository }: StoreContext,
+  machine: Machine,
+  record: DayRecord,
+  captured: Interval,
+): Promise<void> {
+  if (captured.status !== "captured" || captured.productId === machine.currentProductId) return;
+  const isCaptured = ({ status }: Interval): boolean => status === "captured";
+  if (record.intervals.findLast(isCaptured)?.id !== captured.id) return;
+  const laterDays = [1, 2, 3].map((dayCount) => addDays(record.productionDay, dayCount));
+  const { records } = await readDays(repository, machine.id, laterDays);
+  if (records.some(({ intervals }) => intervals.some(isCaptured))) return;
+  await updateMachine(repository, machine.id, { currentProductId: captured.productId });
+}
+
+function hasActiveReason({ reasons }: CaptureContext): boolean {
+  return reasons.some(({ active }) => active);
+}
+
+/** Captures an interval or corrects its entry. */
+export function saveCapture(
+  store: AppStore,
+  reference: IntervalReference,
+  entry: CaptureEntry,
+  { isPieceCountConfirmed = false }: { readonly isPieceCountConfirmed?: boolean } = {},
+): Promise<Result> {
+  return runCommand(store, async (context) => {
+    const { record, captureContext } = await readCaptureSource(context, reference);
+    if (captureContext.interval.status !== "captured" && !hasActiveReason(captureContext)) {
+      return createFailure({ code: "setupIncomplete" });
+    }
+    const failure =
+      validateCaptureTime(captureContext) ?? validateCaptureEntry(captureContext, entry)[0];
+    if (failure !== undefined) return createFailure(failure);
+    const capture = buildCapture(captureContext, entry);
+    if (!isPieceCountConfirmed && !isPieceCountPlausible(capture)) {
+      return createFailure({ code: "pieceCountUnconfirmed", possiblePcs: getPossiblePcs(capture) });
+    }
+    const nextRecord = applyCapture(record, capture);
+    await stageCapturedDays(context, reference.machineId, [nextRecord]);
+    await updateCurrentProduct(context, captureContext.machine, nextRecord, capture.interval);
+    return SUCCESS;
+  });
+}
+
+/** Captures, with 0 pieces, due intervals of one machine that breakdowns fill completely. */
+export function confirmFilledIntervals(
+  store: AppStore,
+  machineId: string,
+  references: readonly IntervalReference[],
+): Promise<Result> {
+  return runCommand(store, async (context) => {
+    const nextRecords: DayRecord[] = [];
+    for (const [productionDay, dayReferences] of groupBy(
+      references,
+      (item) => item.productionDay,
+    )) {
+      const source = await readDaySource(context, machineId, productionDay);
+      let { record } = source;
+      for (const { id } of dayReferences) {
+        const captureContext = { ...source.dayContext, interval: findInterval(record, id) };
+        if (!isFilledByBreakdowns(captureContext))
+          return createFailure({ code: "intervalNotFilled" });
+        const entry = createZeroEntry(getDefaultProductId(record, captureContext));
+        record = applyCapture(record, buildCapture(captureContext, entry));
+      }
+      nextRecords.push(record);
+    }
+    await stageCapturedDays(context, machineId, nextRecords);
+    return SUCCESS;
+  });
+}
