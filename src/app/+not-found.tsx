@@ -1,0 +1,3 @@
+import { NotFoundScreen } from "@/features/failures/not-found-screen";
+
+export default NotFoundScreen;
