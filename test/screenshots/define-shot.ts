@@ -1,4 +1,4 @@
-import { cp, rm } from "node:fs/promises";
+import { rm } from "node:fs/promises";
 import path from "node:path";
 
 import { expect, type Page, test } from "@playwright/test";
@@ -12,7 +12,7 @@ import {
   type OpenAppOptions,
   waitForStableContent,
 } from "../support/browser/preview";
-import { getSeededProfile, launchProfile } from "./seeded-profile";
+import { copySeededProfile, launchProfile } from "./seeded-profile";
 import { ALL_VARIANTS, BASIC_VARIANTS, type Variant } from "./variants";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
@@ -35,9 +35,6 @@ export interface Shot extends OpenAppOptions {
 async function takeShot(shot: Shot, variant: Variant, profileDirectory: string): Promise<void> {
   const { viewport, colorScheme, language } = variant;
   const isPhone = viewport.width < 600;
-  await cp(await getSeededProfile(shot.scenario ?? "demo", language), profileDirectory, {
-    recursive: true,
-  });
   const context = await launchProfile(profileDirectory, language, {
     viewport,
     colorScheme,
@@ -64,7 +61,7 @@ async function takeShot(shot: Shot, variant: Variant, profileDirectory: string):
 export function defineShot(shot: Shot): void {
   for (const variant of shot.state === "full" ? ALL_VARIANTS : BASIC_VARIANTS) {
     test(`${shot.name} @${variant.name}`, async () => {
-      const profileDirectory = test.info().outputPath("profile");
+      const profileDirectory = await copySeededProfile(shot.scenario ?? "demo", variant.language);
       try {
         await takeShot(shot, variant, profileDirectory);
       } finally {

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
-import { existsSync, readdirSync, readFileSync } from "node:fs";
-import { mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
+import { cp, mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { type BrowserContext, type BrowserContextOptions, chromium } from "@playwright/test";
@@ -12,7 +13,9 @@ import { CONTEXT_OPTIONS, getLaunchOptions, PREVIEW_URL } from "../support/brows
 import { disableFastRefresh, openApp } from "../support/browser/preview";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
-const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, "node_modules/.cache/screenshot-profiles");
+// Outside the repository, because Metro watches every directory in it.
+const CACHE_DIRECTORY = path.join(tmpdir(), "taktlog-screenshot-profiles");
+const MAX_PROFILE_AGE_MS = 60 * 60 * 1000;
 
 /** A change in one of these directories can change the seeded data. */
 const SEED_SOURCE_DIRECTORIES = ["dev", "src/domain", "src/storage", "src/store"];
@@ -60,15 +63,22 @@ async function seedProfile(
   }
 }
 
-/** Returns a cached Chromium profile in which `scenario` is seeded. Callers launch a copy of it. */
-export async function getSeededProfile(
-  scenario: ScenarioName,
-  language: Language,
-): Promise<string> {
-  const directory = path.join(CACHE_DIRECTORY, `${scenario}-${language}-${hashSeedSources()}`);
+async function removeOutdatedProfiles(sourceHash: string): Promise<void> {
+  for (const name of await readdir(CACHE_DIRECTORY)) {
+    const directory = path.join(CACHE_DIRECTORY, name);
+    const modifiedAtMs = statSync(directory, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+    const isOutdated = !name.endsWith(sourceHash) && Date.now() - modifiedAtMs > MAX_PROFILE_AGE_MS;
+    if (isOutdated) await rm(directory, { recursive: true, force: true });
+  }
+}
+
+async function getSeededProfile(scenario: ScenarioName, language: Language): Promise<string> {
+  const sourceHash = hashSeedSources();
+  const directory = path.join(CACHE_DIRECTORY, `${scenario}-${language}-${sourceHash}`);
   if (existsSync(directory)) return directory;
 
   await mkdir(CACHE_DIRECTORY, { recursive: true });
+  await removeOutdatedProfiles(sourceHash);
   const pendingDirectory = await mkdtemp(path.join(CACHE_DIRECTORY, "pending-"));
   try {
     await seedProfile(pendingDirectory, scenario, language);
@@ -80,4 +90,15 @@ export async function getSeededProfile(
     await rm(pendingDirectory, { recursive: true, force: true });
   }
   return directory;
+}
+
+/** Returns a new Chromium profile directory in which `scenario` is seeded. The caller removes it. */
+export async function copySeededProfile(
+  scenario: ScenarioName,
+  language: Language,
+): Promise<string> {
+  const seededDirectory = await getSeededProfile(scenario, language);
+  const copyDirectory = await mkdtemp(path.join(CACHE_DIRECTORY, "copy-"));
+  await cp(seededDirectory, copyDirectory, { recursive: true });
+  return copyDirectory;
 }
