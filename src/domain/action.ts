@@ -6,13 +6,14 @@ import {
   type DailyWindowTotals,
   getLossPerHour,
   sumWindowTotals,
+  WINDOW_DAY_COUNT,
   WINDOW_MS,
   WindowTotals,
 } from "./effectiveness";
 import { collectFailures, type Failure } from "./failure";
 import { Day, Id, Instant, Minutes, Percent } from "./field-schemas";
 import { MAX_NAME_LENGTH } from "./limits";
-import { toEpochMs } from "./time";
+import { DAY_MS, toEpochMs } from "./time";
 import { validateInteger, validateName, validateText } from "./typed-input";
 
 export const ACTION_STATUSES = ["open", "in_progress", "done", "verified", "ineffective"] as const;
@@ -80,6 +81,31 @@ export function validateActionFields(fields: ActionFields, nowMs: number): Failu
 
 export function isActionOverdue(action: Action, today: string): boolean {
   return action.doneAt === undefined && action.dueDate < today;
+}
+
+const STATUS_RANKS: Record<ActionStatus, number> = {
+  open: 0,
+  in_progress: 0,
+  ineffective: 1,
+  done: 2,
+  verified: 3,
+};
+
+/** Unfinished actions come first, by `dueDate`. The others follow by status, latest `doneAt` first. */
+export function compareActions(first: Action, second: Action): number {
+  const rankDifference = STATUS_RANKS[first.status] - STATUS_RANKS[second.status];
+  if (rankDifference !== 0) return rankDifference;
+  if (first.doneAt !== undefined && second.doneAt !== undefined) {
+    return toEpochMs(second.doneAt) - toEpochMs(first.doneAt);
+  }
+  if (first.dueDate === second.dueDate) return 0;
+  return first.dueDate < second.dueDate ? -1 : 1;
+}
+
+/** The running day of the result window, from 1 to `WINDOW_DAY_COUNT`. */
+export function getMeasurementDay(doneAt: string, nowMs: number): number {
+  const elapsedDayCount = Math.floor((nowMs - toEpochMs(doneAt)) / DAY_MS);
+  return Math.min(Math.max(elapsedDayCount + 1, 1), WINDOW_DAY_COUNT);
 }
 
 export function hasResultWindowEnded(doneAt: string, nowMs: number): boolean {

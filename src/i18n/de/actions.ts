@@ -1,4 +1,121 @@
 import type { actionsTexts as english } from "../en/actions";
 import type { Translation } from "../translation";
 
-export const actionsTexts: Translation<typeof english> = {};
+export const actionsTexts: Translation<typeof english> = {
+  newAction: "Neue Maßnahme",
+  action: "Maßnahme",
+  status: {
+    open: "Offen",
+    in_progress: "In Bearbeitung",
+    done: "Erledigt",
+    verified: "Wirksam",
+    ineffective: "Nicht wirksam",
+  },
+  row: {
+    overdue: "{{status}} · überfällig",
+    measuring: "Erledigt · Tag {{day}} von {{dayCount}}",
+    due: "Bis {{date}}",
+  },
+  list: {
+    openCount: "{{count}} zu erledigen",
+    overdueCount: "{{count}} überfällig",
+    measuredCount: "{{count}} in Messung",
+    emptyTitle: "Noch keine Maßnahmen",
+    emptyMessage:
+      "Halten Sie fest, was Sie gegen einen Verlust tun. Danach misst Taktlog, ob es gewirkt hat.",
+    noMatchTitle: "Keine Maßnahmen mit diesem Status",
+    noMatchMessage: "Es gibt Maßnahmen mit einem anderen Status.",
+    showAll: "Alle Maßnahmen anzeigen",
+    noMachineTitle: "Noch keine Maschinen",
+    noMachineMessage: "Eine Maßnahme gehört zu einer Maschine und einem ihrer Verlustgründe.",
+    addMachine: "Maschine hinzufügen",
+  },
+  form: {
+    details: "Details",
+    title: "Titel",
+    titlePlaceholder: "Was wird getan?",
+    reason: "Verlustgrund",
+    inactiveReason: "{{name}} (inaktiv)",
+    noReasons: "Diese Maschine hat keinen aktiven Verlustgrund. Legen Sie zuerst einen an.",
+    owner: "Verantwortlich",
+    ownerPlaceholder: "Person oder Team",
+    dueDate: "Termin",
+    description: "Beschreibung",
+    descriptionPlaceholder: "Ursache, Schritte, benötigte Teile",
+    statusAndProgress: "Status und Fortschritt",
+    status: "Status",
+    progress: "Fortschritt",
+    progressChoices: "Schnellauswahl für den Fortschritt",
+    doneDate: "Erledigt am",
+    doneTime: "Erledigt um",
+    doneHint:
+      "Die {{dayCount}} Tage vor diesem Zeitpunkt werden mit den {{dayCount}} Tagen danach verglichen.",
+    pendingHint: "Sobald sie erledigt ist, misst Taktlog {{dayCount}} Tage lang, ob sie wirkt.",
+    invalid: "Bitte prüfen Sie die markierten Felder.",
+    saved: "Maßnahme gespeichert",
+    unsaved: "Nicht gespeichert",
+  },
+  deletion: {
+    button: "Maßnahme löschen",
+    title: "Diese Maßnahme löschen?",
+    message:
+      "„{{title}}“ wird mit allen Ergebnissen gelöscht. Die erfassten Verluste bleiben erhalten.",
+    done: "Maßnahme gelöscht",
+  },
+  reopening: {
+    button: "Wieder öffnen",
+    done: "Wieder geöffnet. Legen Sie Termin und Fortschritt neu fest.",
+  },
+  effect: {
+    title: "Hat es gewirkt?",
+    day: "Tag {{day}} von {{dayCount}}",
+    noResult: "Kein Ergebnis",
+    unit: "{{reasonName}}, Minuten pro Stunde",
+    provisionalUnit: "{{reasonName}}, Minuten pro Stunde, vorläufig",
+    before: "Vorher",
+    after: "Nachher",
+    soFar: "Bisher",
+    rate: "{{value}} min/h",
+    capturedHours: "{{hours}} h erfasst",
+    change: "{{change}} (vorher {{before}}, nachher {{after}})",
+    rates: "vorher {{before}}, nachher {{after}}",
+    measuring: "In Messung, Tag {{day}} von {{dayCount}}",
+    provisional: {
+      title: "Vorläufig",
+      message:
+        "Das Ergebnis steht am {{date}} fest. Ab {{reduction}} Rückgang gilt die Maßnahme als wirksam.",
+    },
+    notEnoughData: {
+      title: "Noch nicht genug Daten",
+      message:
+        "Ein Vergleich braucht {{hours}} erfasste Stunden vorher und {{hours}} nachher. Nachträglich erfasste Intervalle zählen mit.",
+    },
+    noBaseline: {
+      title: "Vorher keine Verluste",
+      message:
+        "Dieser Grund hatte in den {{dayCount}} Tagen davor keine Verluste, daher gibt es nichts zu vergleichen. Prüfen Sie Verlustgrund und Datum.",
+    },
+    newLosses: {
+      title: "Die Verluste begannen erst danach",
+      message:
+        "Dieser Grund hatte vorher keine Verluste, jetzt aber schon. Öffnen Sie die Maßnahme für einen neuen Versuch.",
+    },
+    ineffective: {
+      title: "Der Verlust ist nicht genug gesunken",
+      message:
+        "Nötig sind mindestens {{reduction}} Rückgang. Öffnen Sie die Maßnahme für einen neuen Versuch.",
+    },
+  },
+  chart: {
+    start: "{{dayCount}} Tage vorher",
+    end: "{{dayCount}} Tage danach",
+    done: "Erledigt {{date}}",
+    label: "Minuten pro Stunde für jeden Tag. Vorher: {{before}}. Nachher: {{after}}.",
+    notCaptured: "nicht erfasst",
+    average: "Durchschnitt",
+  },
+  earlier: {
+    title: "Frühere Ergebnisse",
+    done: "Erledigt am {{date}}",
+  },
+};

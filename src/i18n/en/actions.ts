@@ -1,1 +1,117 @@
-export const actionsTexts = {} as const;
+export const actionsTexts = {
+  newAction: "New action",
+  action: "Action",
+  status: {
+    open: "Open",
+    in_progress: "In progress",
+    done: "Done",
+    verified: "Verified",
+    ineffective: "Ineffective",
+  },
+  row: {
+    overdue: "{{status}} · overdue",
+    measuring: "Done · day {{day}} of {{dayCount}}",
+    due: "Due {{date}}",
+  },
+  list: {
+    openCount: "{{count}} to do",
+    overdueCount: "{{count}} overdue",
+    measuredCount: "{{count}} being measured",
+    emptyTitle: "No actions yet",
+    emptyMessage:
+      "Write down what you will do about a loss. Once it is done, Taktlog measures whether it worked.",
+    noMatchTitle: "No actions with this status",
+    noMatchMessage: "There are actions with another status.",
+    showAll: "Show all actions",
+    noMachineTitle: "No machines yet",
+    noMachineMessage: "An action belongs to a machine and one of its loss reasons.",
+    addMachine: "Add a machine",
+  },
+  form: {
+    details: "Details",
+    title: "Title",
+    titlePlaceholder: "What will be done?",
+    reason: "Reason",
+    inactiveReason: "{{name}} (inactive)",
+    noReasons: "This machine has no active loss reason. Add one in its setup.",
+    owner: "Owner",
+    ownerPlaceholder: "Person or team",
+    dueDate: "Due date",
+    description: "Description",
+    descriptionPlaceholder: "Cause, steps, parts needed",
+    statusAndProgress: "Status and progress",
+    status: "Status",
+    progress: "Progress",
+    progressChoices: "Quick choices for progress",
+    doneDate: "Done on",
+    doneTime: "Done at",
+    doneHint:
+      "The {{dayCount}} days before this time are compared with the {{dayCount}} days after it.",
+    pendingHint: "Once it is done, Taktlog measures for {{dayCount}} days whether it worked.",
+    invalid: "Please check the marked fields.",
+    saved: "Action saved",
+    unsaved: "Unsaved changes",
+  },
+  deletion: {
+    button: "Delete action",
+    title: "Delete this action?",
+    message: "“{{title}}” and its results will be deleted. The captured losses stay.",
+    done: "Action deleted",
+  },
+  reopening: {
+    button: "Reopen",
+    done: "Reopened. Set a new due date and progress.",
+  },
+  effect: {
+    title: "Did it work?",
+    day: "Day {{day}} of {{dayCount}}",
+    noResult: "No result",
+    unit: "{{reasonName}} minutes per hour",
+    provisionalUnit: "{{reasonName}} minutes per hour, provisional",
+    before: "Before",
+    after: "After",
+    soFar: "So far",
+    rate: "{{value}} min/h",
+    capturedHours: "{{hours}} h captured",
+    change: "{{change}} ({{before}} before, {{after}} after)",
+    rates: "{{before}} before, {{after}} after",
+    measuring: "Being measured, day {{day}} of {{dayCount}}",
+    provisional: {
+      title: "Provisional",
+      message:
+        "The result is final on {{date}}. A drop of {{reduction}} or more counts as verified.",
+    },
+    notEnoughData: {
+      title: "Not enough data yet",
+      message:
+        "A comparison needs {{hours}} captured hours before and {{hours}} after. Intervals that you capture later count too.",
+    },
+    noBaseline: {
+      title: "No losses before",
+      message:
+        "This reason had no losses in the {{dayCount}} days before, so there is nothing to compare. Check the reason and the date.",
+    },
+    newLosses: {
+      title: "The losses began afterwards",
+      message:
+        "This reason had no losses before, but it has some now. Reopen the action to try again.",
+    },
+    ineffective: {
+      title: "The loss did not drop enough",
+      message:
+        "It takes a drop of at least {{reduction}}. Reopen the action to try something else.",
+    },
+  },
+  chart: {
+    start: "{{dayCount}} days before",
+    end: "{{dayCount}} days after",
+    done: "Done {{date}}",
+    label: "Minutes per hour for each day. Before: {{before}}. After: {{after}}.",
+    notCaptured: "not captured",
+    average: "Average",
+  },
+  earlier: {
+    title: "Earlier results",
+    done: "Done {{date}}",
+  },
+} as const;

@@ -1,0 +1,73 @@
+import type { TFunction } from "i18next";
+
+import { type Action, getMeasurementDay } from "@/domain/action";
+import {
+  calculateEffectiveness,
+  getLossPerHour,
+  hasEnoughData,
+  WINDOW_DAY_COUNT,
+  type WindowTotals,
+} from "@/domain/effectiveness";
+import type { Format } from "@/i18n/format";
+import { NO_VALUE } from "@/i18n/number-format";
+
+export interface TextContext {
+  readonly t: TFunction;
+  readonly format: Format;
+}
+
+export interface Comparison {
+  readonly baselineTotals: WindowTotals;
+  readonly resultTotals: WindowTotals;
+}
+
+/** "noBaseline" and "newLosses" both have a baseline of 0, and differ in the result. */
+export type EffectOutcome =
+  | "notEnoughData"
+  | "noBaseline"
+  | "newLosses"
+  | "verified"
+  | "ineffective";
+
+export function getEffectOutcome(comparison: Comparison): EffectOutcome {
+  const { baselineTotals, resultTotals } = comparison;
+  if (!hasEnoughData(baselineTotals) || !hasEnoughData(resultTotals)) return "notEnoughData";
+  const { status, changeRatio } = calculateEffectiveness(comparison);
+  if (status === "done") return "noBaseline";
+  return changeRatio === null ? "newLosses" : status;
+}
+
+/** "6.0 min/h", or "–" without captured time. */
+export function formatLossRate(totals: WindowTotals, { t, format }: TextContext): string {
+  const lossPerHour = getLossPerHour(totals);
+  if (lossPerHour === undefined) return NO_VALUE;
+  return t("actions.effect.rate", { value: format.formatDecimal(lossPerHour) });
+}
+
+/** "−33% (6.0 min/h before, 4.0 min/h after)", or the cause of a missing percentage. */
+export function describeComparison(comparison: Comparison, context: TextContext): string {
+  const { t, format } = context;
+  const outcome = getEffectOutcome(comparison);
+  if (outcome === "notEnoughData" || outcome === "noBaseline") {
+    return t(`actions.effect.${outcome}.title`);
+  }
+  const before = formatLossRate(comparison.baselineTotals, context);
+  const after = formatLossRate(comparison.resultTotals, context);
+  if (outcome === "newLosses") return t("actions.effect.rates", { before, after });
+  const change = format.formatSignedPercent(calculateEffectiveness(comparison).changeRatio);
+  return t("actions.effect.change", { change, before, after });
+}
+
+/** The stored effect as one line of plain text, or `null` for an action that is not done. */
+export function describeActionEffect(
+  { doneAt, baselineTotals, resultTotals }: Action,
+  nowMs: number,
+  context: TextContext,
+): string | null {
+  if (doneAt === undefined) return null;
+  if (baselineTotals === undefined || resultTotals === undefined) {
+    const day = getMeasurementDay(doneAt, nowMs);
+    return context.t("actions.effect.measuring", { day, dayCount: WINDOW_DAY_COUNT });
+  }
+  return describeComparison({ baselineTotals, resultTotals }, context);
+}
