@@ -1,5 +1,7 @@
 import type { Services } from "@/platform/services";
 
+import { seedDemoPlant } from "./demo/seed-demo-plant";
+import { seedDamagedPlant, seedExtremeMachine, seedLargestPlant } from "./demo/seed-edge-cases";
 import { denyPhotoAccess, rejectWrites, suspendReads } from "./stand-ins/faults";
 
 export interface Scenario {
@@ -10,10 +12,13 @@ export interface Scenario {
 }
 
 export const SCENARIOS = {
-  demo: {},
+  demo: { seed: seedDemoPlant },
   empty: {},
-  "denied-photos": { overrideServices: denyPhotoAccess },
-  "full-storage": { overrideServices: rejectWrites },
+  "denied-photos": { seed: seedDemoPlant, overrideServices: denyPhotoAccess },
+  "full-storage": { seed: seedDemoPlant, overrideServices: rejectWrites },
+  extremes: { seed: seedExtremeMachine },
+  "fifty-machines": { seed: seedLargestPlant },
+  damaged: { seed: seedDamagedPlant },
   "slow-storage": { overrideServices: suspendReads },
 } satisfies Record<string, Scenario>;
 
