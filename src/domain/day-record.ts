@@ -133,8 +133,18 @@ export function removeIntervals(
 
 /** Returns `interval` as it was before any capture or closure. */
 export function clearInterval(interval: Interval): Interval {
+  const { id, machineId, productionDay, shiftId, shiftName, start, end } = interval;
   return {
-    ...interval,
+    id,
+    machineId,
+    productionDay,
+    shiftId,
+    shiftName,
+    start,
+    end,
+    breaks: interval.breaks,
+    plannedMin: interval.plannedMin,
+    startsAtSplit: interval.startsAtSplit,
     status: "due",
     goodPcs: 0,
     scrapPcs: 0,
