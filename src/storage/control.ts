@@ -1,9 +1,11 @@
 import * as Schema from "effect/Schema";
 
+import { PinAttempts, PinCredential } from "@/domain/pin";
+
 import type { KeyValueStorage } from "./key-value-storage";
 import { createSingleValue, createTableContext } from "./repository";
 import type { StoredValue } from "./stored-value";
-import type { TableContext } from "./table";
+import { createTable, type Table, type TableContext } from "./table";
 
 const CONTROL_DATABASE_NAME = "taktlog-control";
 
@@ -18,6 +20,9 @@ type OpenStorage = (databaseName: string) => KeyValueStorage;
 export interface Control extends TableContext {
   /** `null` until the first switch. */
   readonly activeDatabaseName: StoredValue<DatabaseName | null>;
+  /** Both PIN tables are read and written through `pin-values.ts`. */
+  readonly pinCredentialTable: Table<PinCredential>;
+  readonly pinAttemptsTable: Table<PinAttempts>;
 }
 
 export function openControl(openStorage: OpenStorage): Control {
@@ -26,6 +31,9 @@ export function openControl(openStorage: OpenStorage): Control {
   return {
     ...context,
     activeDatabaseName: createSingleValue(context, "activeDatabaseName", schema, null),
+    pinCredentialTable: createTable(context, PinCredential, { cacheSize: 1 }),
+    // An unreadable failure count restarts at 0 without a report.
+    pinAttemptsTable: createTable(context, PinAttempts, { cacheSize: 1, isDerived: true }),
   };
 }
 

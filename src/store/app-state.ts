@@ -1,6 +1,7 @@
 import type { Breakdown, DayRecord } from "@/domain/day-record";
 import type { Failure } from "@/domain/failure";
 import type { LossReason, Machine, Product, Shift } from "@/domain/machine";
+import { NO_ATTEMPTS, type PinAttempts, type PinStatus } from "@/domain/pin";
 import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
 import type { DatabaseName } from "@/storage/control";
 
@@ -34,6 +35,9 @@ export interface AppState {
   /** The keys of the unreadable values met since start. */
   readonly unreadableKeys: readonly string[];
   readonly settings: Settings;
+  readonly pinStatus: PinStatus;
+  /** Also counts the wrong entries that could not be stored. */
+  readonly pinAttempts: PinAttempts;
   /** Includes archived machines. */
   readonly machines: readonly Machine[];
   readonly shifts: readonly Shift[];
@@ -52,6 +56,8 @@ export function createInitialState(nowMs: number): AppState {
     isStorageFull: false,
     unreadableKeys: [],
     settings: DEFAULT_SETTINGS,
+    pinStatus: "unset",
+    pinAttempts: NO_ATTEMPTS,
     machines: [],
     shifts: [],
     lossReasons: [],

@@ -5,6 +5,7 @@ import { getMachineKey, getPeriodKey } from "@/domain/storage-keys";
 import { floorToMinute, toLocalDay } from "@/domain/time";
 import { executeCleanup } from "@/storage/cleanup";
 import { findActiveDatabaseName, openControl } from "@/storage/control";
+import { loadPinState } from "@/storage/pin-values";
 import { createRepository } from "@/storage/repository";
 import { checkSchemaVersion } from "@/storage/schema-version";
 import { toFailure } from "@/storage/storage-errors";
@@ -25,12 +26,14 @@ async function openDatabase(store: AppStore): Promise<void> {
   const repository = createRepository(openStorage(databaseName));
   await checkSchemaVersion(repository);
   const settings = (await repository.settings.readIfReadable()) ?? DEFAULT_SETTINGS;
+  const pinState = await loadPinState(control, clock.getNowMs());
   store.database = { databaseName, repository, control };
   store.state.setState(({ dataVersion }) => ({
     ...createInitialState(floorToMinute(clock.getNowMs())),
     dataVersion: dataVersion + 1,
     databaseName,
     settings,
+    ...pinState,
   }));
 }
 

@@ -27,6 +27,7 @@ export function describeStoredValue(
       return t(`failures.values.${kind}`, { machineName });
     case "schemaVersion":
     case "settings":
+    case "pin":
     case "machines":
     case "shifts":
     case "lossReasons":

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 
+import { PinLockout } from "@/features/pin/pin-lockout";
 import { useAppState } from "@/store/store-hooks";
 import { useTheme } from "@/theme/theme-provider";
 
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactElement {
           }}
         />
       )}
+      {status === "ready" && <PinLockout />}
     </>
   );
 }

@@ -70,6 +70,7 @@ export const failuresTexts: Translation<typeof english> = {
   values: {
     schemaVersion: "die Datenversion",
     settings: "die Einstellungen",
+    pin: "die PIN",
     machines: "die Maschinenliste",
     shifts: "die Schichten",
     lossReasons: "die Verlustgründe",

@@ -62,6 +62,7 @@ export const failuresTexts = {
   values: {
     schemaVersion: "the data version",
     settings: "the settings",
+    pin: "the setup PIN",
     machines: "the machine list",
     shifts: "the shifts",
     lossReasons: "the loss reasons",

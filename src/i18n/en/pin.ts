@@ -1,1 +1,51 @@
-export const pinTexts = {} as const;
+export const pinTexts = {
+  title: "Setup PIN",
+  progress: "{{enteredCount}} of {{length}} digits entered",
+  prompt: {
+    title: "Enter the PIN",
+    message: "This screen is protected by the setup PIN.",
+    wrong_one: "Wrong PIN. 1 more try before Taktlog locks for 60 seconds.",
+    wrong_other: "Wrong PIN. {{count}} tries left.",
+  },
+  forgotten: {
+    action: "Forgot the PIN?",
+    title: "A forgotten PIN costs no data",
+    message: "A backup needs no PIN and contains none.",
+    backup: "Create a backup and save it outside this device.",
+    reinstall: "Uninstall Taktlog and install it again.",
+    restore: "Restore the backup. The PIN is now off.",
+    openBackup: "Create backup",
+  },
+  unreadable: {
+    title: "The stored PIN is damaged",
+    message: "It cannot be checked, so this screen stays closed. Your data is not affected.",
+  },
+  lockout: {
+    title: "Taktlog is locked",
+    message: "The PIN was wrong 5 times. Everything you had open is kept.",
+    seconds_one: "second left",
+    seconds_other: "seconds left",
+  },
+  choose: {
+    title: "Choose a 4-digit PIN",
+    message: "It protects the setup. Operators keep working without it.",
+    repeatTitle: "Enter it again",
+    repeatMessage: "Repeat the PIN to rule out a typo.",
+    mismatch: "The two entries were different. Please start again.",
+    backupHint: "If you forget it: back up, reinstall, restore. No data is lost.",
+    saved: "PIN saved",
+  },
+  manage: {
+    isOn: "The PIN is on",
+    change: "Change PIN",
+    remove: "Remove PIN",
+    removeTitle: "Remove the PIN?",
+    removeMessage: "Anyone at this device can then change the setup and delete all data.",
+    removed: "PIN removed",
+    guardedTitle: "Asks for the PIN",
+    guarded:
+      "Machine setup, products, calendar and archive, changing the PIN, restoring a backup and deleting all data.",
+    openTitle: "Never asks",
+    open: "Capture, breakdowns, actions, evaluation, export and backup.",
+  },
+} as const;
