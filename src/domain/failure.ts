@@ -82,6 +82,24 @@ type StorageFailure =
   | { readonly code: "valueUnreadable"; readonly key: string }
   | { readonly code: "newerDataVersion" };
 
+export type BackupEntryFailureCode =
+  | "backupEntryDamaged"
+  | "backupEntryMissing"
+  | "backupEntryInvalid"
+  | "backupEntryUnsafe"
+  | "backupEntryTooLarge";
+
+type BackupFailure =
+  | { readonly code: "cancelled" }
+  | { readonly code: "notABackup" }
+  | { readonly code: "backupIncomplete" }
+  | { readonly code: "backupUnsupportedZip" }
+  | { readonly code: "backupNewerVersion" }
+  | { readonly code: BackupEntryFailureCode; readonly path: string }
+  /** The caller asks the user and repeats the command with `firstPhotoDay`. */
+  | { readonly code: "backupTooLarge"; readonly firstPhotoDay?: string }
+  | { readonly code: "backupShareFailed"; readonly detail: string };
+
 /** The closed set of expected failures. `field` is the path of the input that caused it. */
 export type Failure = (
   | InputFailure
@@ -89,6 +107,7 @@ export type Failure = (
   | IntervalFailure
   | BreakdownFailure
   | StorageFailure
+  | BackupFailure
 ) & { readonly field?: string };
 
 export type Result<Value = void, Cause = Failure> =

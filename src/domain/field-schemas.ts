@@ -6,8 +6,10 @@ import { DAY_PATTERN, TIME_PATTERN } from "./time";
 const INSTANT_PATTERN =
   /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(Z|[+-][01]\d:[0-5]\d)$/;
 
+export const ID_PATTERN = /^[A-Za-z0-9-]{1,64}$/;
+
 /** An id that is safe inside a storage key and a file path. */
-export const Id = Schema.String.check(Schema.isPattern(/^[A-Za-z0-9-]{1,64}$/));
+export const Id = Schema.String.check(Schema.isPattern(ID_PATTERN));
 export const Day = Schema.String.check(Schema.isPattern(DAY_PATTERN));
 export const Time = Schema.String.check(Schema.isPattern(TIME_PATTERN));
 export const Instant = Schema.String.check(Schema.isPattern(INSTANT_PATTERN));

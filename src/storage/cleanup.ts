@@ -13,7 +13,7 @@ import { removeKeys } from "./transaction";
 const CLEANUP_KEY = "pendingCleanup";
 const NO_CLEANUP: PendingCleanup = { machineIds: [], photoUris: [] };
 
-async function readCleanup(repository: Repository): Promise<PendingCleanup> {
+export async function readCleanup(repository: Repository): Promise<PendingCleanup> {
   return (await repository.cleanupTable.read(CLEANUP_KEY)).value ?? NO_CLEANUP;
 }
 

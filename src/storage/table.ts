@@ -39,7 +39,7 @@ interface TableOptions {
   readonly isDerived?: boolean;
 }
 
-function decodeText<Value>(
+export function decodeText<Value>(
   text: string | null,
   isValue: (input: unknown) => input is Value,
 ): ReadResult<Value> {

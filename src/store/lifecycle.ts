@@ -13,6 +13,7 @@ import { toFailure } from "@/storage/storage-errors";
 import { remeasureActions } from "./action-measurement";
 import { createInitialState } from "./app-state";
 import type { AppStore, StoreContext } from "./app-store";
+import { removeLeftovers } from "./leftovers";
 import { loadState } from "./load-state";
 import { readMachine } from "./machine-reads";
 import { type ProgressListener, runCommand, runQuery, runTask } from "./run-command";
@@ -117,6 +118,7 @@ export async function startStore(store: AppStore): Promise<void> {
   if (store.state.getState().status !== "ready") return;
   await updateActionStatuses(store);
   await resumeCleanup(store);
+  await removeLeftovers(store);
 }
 
 /** Brings intervals, action statuses and `nowMs` up to the clock. */

@@ -5,6 +5,9 @@ import type { Machine } from "@/domain/machine";
 import { parseKey } from "@/domain/storage-keys";
 import type { Format } from "@/i18n/format";
 
+/** A path from a foreign archive can have 65,535 characters. */
+const MAX_PATH_LENGTH = 120;
+
 export interface DescriptionContext {
   readonly t: TFunction;
   readonly format: Format;
@@ -97,6 +100,14 @@ export function describeFailure(failure: Failure, context: DescriptionContext): 
       });
     case "storageFailed":
       return t("failures.storageFailed", { detail: failure.detail });
+    case "backupShareFailed":
+      return t("failures.backupShareFailed", { detail: failure.detail });
+    case "backupEntryDamaged":
+    case "backupEntryMissing":
+    case "backupEntryInvalid":
+    case "backupEntryUnsafe":
+    case "backupEntryTooLarge":
+      return t(`failures.${failure.code}`, { path: failure.path.slice(-MAX_PATH_LENGTH) });
     case "valueTooLarge":
     case "valueUnreadable":
       return t(`failures.${failure.code}`, { value: describeStoredValue(failure.key, context) });

@@ -67,6 +67,29 @@ export const failuresTexts: Translation<typeof english> = {
     "Beschädigt und unverändert belassen: {{value}}. Stellen Sie unter Optionen eine Sicherung wieder her.",
   newerDataVersion:
     "Diese Daten stammen aus einer neueren Version von Taktlog. Aktualisieren Sie die App, um sie zu öffnen. Es wurde nichts geändert.",
+  cancelled: "Abgebrochen. Es wurde nichts geändert.",
+  notABackup:
+    "Diese Datei ist keine Taktlog-Sicherung. Wählen Sie eine Datei wie „taktlog-backup-….zip“.",
+  backupIncomplete:
+    "Diese Sicherung ist unvollständig: Ihr Ende fehlt oder ist beschädigt. Kopieren Sie sie noch einmal auf dieses Gerät.",
+  backupUnsupportedZip:
+    "Diese Zip-Datei hat ein Passwort oder eine unübliche Komprimierung. Wählen Sie das Original oder packen Sie sie ohne Passwort neu.",
+  backupNewerVersion:
+    "Diese Sicherung stammt aus einer neueren Version von Taktlog. Aktualisieren Sie die App, um sie wiederherzustellen.",
+  backupEntryDamaged:
+    "„{{path}}“ in dieser Sicherung ist beschädigt. Kopieren Sie die Datei noch einmal oder nehmen Sie eine andere Sicherung.",
+  backupEntryMissing:
+    "„{{path}}“ fehlt in dieser Sicherung. Nehmen Sie das Original oder eine andere Sicherung.",
+  backupEntryInvalid:
+    "„{{path}}“ in dieser Sicherung enthält einen ungültigen Datensatz. Nehmen Sie eine andere Sicherung.",
+  backupEntryUnsafe:
+    "„{{path}}“ in dieser Datei verweist aus der Sicherung heraus. Die Datei wurde abgelehnt.",
+  backupEntryTooLarge:
+    "„{{path}}“ wird beim Entpacken größer als angegeben oder größer als 50 MB. Die Datei wurde abgelehnt.",
+  backupTooLarge:
+    "Eine Sicherung fasst höchstens 4 GB und 65.535 Dateien, Ihre Daten brauchen mehr.",
+  backupShareFailed:
+    "Die Sicherung wurde erstellt, ließ sich aber nicht teilen. Bitte versuchen Sie es erneut. ({{detail}})",
   values: {
     schemaVersion: "die Datenversion",
     settings: "die Einstellungen",

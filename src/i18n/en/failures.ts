@@ -59,6 +59,24 @@ export const failuresTexts = {
     "Damaged and left untouched: {{value}}. Restore a backup in Settings to repair it.",
   newerDataVersion:
     "This data was saved by a newer version of Taktlog. Update the app to open it. Nothing was changed.",
+  cancelled: "Cancelled. Nothing was changed.",
+  notABackup: "This file is not a Taktlog backup. Choose a file named like “taktlog-backup-….zip”.",
+  backupIncomplete:
+    "This backup is incomplete: its end is missing or damaged. Copy it to this device again.",
+  backupUnsupportedZip:
+    "This zip file has a password or an unusual compression. Choose the original backup, or zip it again without a password.",
+  backupNewerVersion:
+    "This backup was made by a newer version of Taktlog. Update the app to restore it.",
+  backupEntryDamaged:
+    "“{{path}}” in this backup is damaged. Copy the file again or use another backup.",
+  backupEntryMissing: "“{{path}}” is missing from this backup. Use the original or another backup.",
+  backupEntryInvalid: "“{{path}}” in this backup holds an invalid record. Use another backup.",
+  backupEntryUnsafe: "“{{path}}” in this file points outside the backup, so the file was refused.",
+  backupEntryTooLarge:
+    "“{{path}}” unpacks to more than it states or to more than 50 MB, so the file was refused.",
+  backupTooLarge: "One backup holds at most 4 GB and 65,535 files, and your data needs more.",
+  backupShareFailed:
+    "The backup was created, but could not be shared. Please try again. ({{detail}})",
   values: {
     schemaVersion: "the data version",
     settings: "the settings",

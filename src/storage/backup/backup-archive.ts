@@ -1,0 +1,89 @@
+import { strFromU8 } from "fflate";
+
+import type { FileReader } from "../file-storage";
+import { StorageError } from "../storage-errors";
+import { type DirectoryEntry, readZipDirectory } from "../zip/zip-directory";
+import { checkZipEntry, readZipEntry } from "../zip/zip-entry";
+import { createEntryError } from "./backup-errors";
+import { MANIFEST_PATH } from "./backup-layout";
+import type { Guard } from "./record-guards";
+
+const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
+const UNSAFE_PATH_PATTERN = /^\/|^[A-Za-z]:|(^|\/)\.\.(\/|$)/;
+/** Directory entries, and the files that macOS and Windows add. */
+const IGNORED_PATH_PATTERN =
+  /\/$|(^|\/)(__MACOSX\/|\._[^/]*$|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
+
+/** The entries of a backup, by their path relative to the manifest. */
+export interface BackupArchive {
+  hasEntry(path: string): boolean;
+  /** Throws a `StorageError` for an unsafe path or an entry that cannot be read. */
+  checkEntries(): void;
+  readBytes(path: string): Promise<Uint8Array>;
+  /** Resolves with `undefined` if the entry is not JSON. */
+  readJson(path: string): Promise<unknown>;
+}
+
+export function createNotABackupError(): StorageError {
+  return new StorageError(`Archive has no Taktlog "${MANIFEST_PATH}"`, { code: "notABackup" });
+}
+
+/** The prefix of the only manifest: empty, or the directories that a desktop tool wrapped it in. */
+function findRootPrefix(entries: readonly DirectoryEntry[]): string {
+  const [manifest, ...otherManifests] = entries.filter(
+    ({ path }) => path === MANIFEST_PATH || path.endsWith(`/${MANIFEST_PATH}`),
+  );
+  if (manifest === undefined || otherManifests.length > 0) throw createNotABackupError();
+  return manifest.path.slice(0, -MANIFEST_PATH.length);
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(strFromU8(bytes).replace(BYTE_ORDER_MARK_PATTERN, ""));
+  } catch {
+    return undefined;
+  }
+}
+
+export async function openArchive(file: FileReader): Promise<BackupArchive> {
+  const entries = (await readZipDirectory(file))
+    .map((entry) => ({ ...entry, path: entry.path.replaceAll("\\", "/") }))
+    .filter(({ path }) => !IGNORED_PATH_PATTERN.test(path));
+  const rootPrefix = findRootPrefix(entries);
+  const entryByPath = new Map(entries.map((entry) => [entry.path, entry]));
+
+  function checkEntries(): void {
+    for (const entry of entries) {
+      const { path } = entry;
+      if (UNSAFE_PATH_PATTERN.test(path)) throw createEntryError("backupEntryUnsafe", path);
+      const isDuplicate = entryByPath.get(path) !== entry;
+      if (isDuplicate) throw createEntryError("backupEntryDamaged", path);
+      checkZipEntry(entry);
+    }
+  }
+
+  async function readBytes(path: string): Promise<Uint8Array> {
+    const entry = entryByPath.get(rootPrefix + path);
+    if (entry === undefined) throw createEntryError("backupEntryMissing", path);
+    return readZipEntry(file, entry);
+  }
+
+  return {
+    hasEntry: (path) => entryByPath.has(rootPrefix + path),
+    checkEntries,
+    readBytes,
+    readJson: async (path) => parseJson(await readBytes(path)),
+  };
+}
+
+/** Rejects with a `StorageError` unless the entry passes `isValue` and then `isConsistent`. */
+export async function readValidEntry<Value>(
+  archive: BackupArchive,
+  path: string,
+  isValue: Guard<Value>,
+  isConsistent: (value: Value) => boolean = () => true,
+): Promise<Value> {
+  const value = await archive.readJson(path);
+  if (!isValue(value) || !isConsistent(value)) throw createEntryError("backupEntryInvalid", path);
+  return value;
+}

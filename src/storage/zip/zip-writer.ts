@@ -1,0 +1,114 @@
+import { deflateSync, strToU8 } from "fflate";
+
+import { MAX_BACKUP_BYTES, MAX_BACKUP_ENTRY_COUNT } from "@/domain/backup-manifest";
+
+import type { FileWriter } from "../file-storage";
+import { StorageError } from "../storage-errors";
+import { calculateCrc32 } from "./crc32";
+import {
+  createView,
+  DIRECTORY_HEADER,
+  END_RECORD,
+  LOCAL_HEADER,
+  METHOD_DEFLATED,
+  METHOD_STORED,
+  type ZipEntry,
+} from "./zip-format";
+
+// fflate compresses, and this module writes the headers. fflate's `Zip` retains a stream object per
+// entry until the end, and gives stored entries a data descriptor, which streaming readers refuse.
+
+const DEFLATE_OPTIONS = { level: 1 } as const;
+const ZIP_VERSION = 20;
+/** The MS-DOS date 1980-01-01. The manifest holds the time of the backup. */
+const ENTRY_DATE = 0x21;
+
+export interface ZipWriter {
+  hasEntry(path: string): boolean;
+  addStored(path: string, bytes: Uint8Array): Promise<void>;
+  addDeflated(path: string, text: string): Promise<void>;
+  /** Writes the central directory and resolves with the size of the archive in bytes. */
+  finish(): Promise<number>;
+}
+
+/** Sets the fields that a local header and a directory header share, from index `start`. */
+function setSharedFields(view: DataView, start: number, entry: ZipEntry): void {
+  view.setUint16(start, ZIP_VERSION, true);
+  view.setUint16(start + 4, entry.method, true);
+  view.setUint16(start + 8, ENTRY_DATE, true);
+  view.setUint32(start + 10, entry.crc32, true);
+  view.setUint32(start + 14, entry.compressedBytes, true);
+  view.setUint32(start + 18, entry.uncompressedBytes, true);
+  view.setUint16(start + 22, entry.path.length, true);
+}
+
+function encodeLocalHeader(entry: ZipEntry): Uint8Array {
+  const bytes = new Uint8Array(LOCAL_HEADER.sizeBytes + entry.path.length);
+  const view = createView(bytes);
+  view.setUint32(0, LOCAL_HEADER.signature, true);
+  setSharedFields(view, 4, entry);
+  bytes.set(strToU8(entry.path), LOCAL_HEADER.sizeBytes);
+  return bytes;
+}
+
+function encodeDirectory(entries: readonly ZipEntry[], directoryOffset: number): Uint8Array {
+  let directoryBytes = 0;
+  for (const { path } of entries) directoryBytes += DIRECTORY_HEADER.sizeBytes + path.length;
+  const bytes = new Uint8Array(directoryBytes + END_RECORD.sizeBytes);
+  const view = createView(bytes);
+  let start = 0;
+  for (const entry of entries) {
+    view.setUint32(start, DIRECTORY_HEADER.signature, true);
+    view.setUint16(start + 4, ZIP_VERSION, true);
+    setSharedFields(view, start + 6, entry);
+    view.setUint32(start + 42, entry.headerOffset, true);
+    bytes.set(strToU8(entry.path), start + DIRECTORY_HEADER.sizeBytes);
+    start += DIRECTORY_HEADER.sizeBytes + entry.path.length;
+  }
+  view.setUint32(start, END_RECORD.signature, true);
+  view.setUint16(start + 8, entries.length, true);
+  view.setUint16(start + 10, entries.length, true);
+  view.setUint32(start + 12, directoryBytes, true);
+  view.setUint32(start + 16, directoryOffset, true);
+  return bytes;
+}
+
+/** Writes each entry to `file` at once. Paths must be ASCII. The caller closes `file`. */
+export function createZipWriter(file: FileWriter): ZipWriter {
+  const entryByPath = new Map<string, ZipEntry>();
+  let sizeBytes = 0;
+
+  async function writeBytes(bytes: Uint8Array): Promise<void> {
+    sizeBytes += bytes.length;
+    if (sizeBytes > MAX_BACKUP_BYTES || entryByPath.size > MAX_BACKUP_ENTRY_COUNT) {
+      const message = `Archive exceeds its limits at ${sizeBytes} bytes and ${entryByPath.size} entries`;
+      throw new StorageError(message, { code: "backupTooLarge" });
+    }
+    await file.write(bytes);
+  }
+
+  async function addEntry(path: string, method: number, content: Uint8Array): Promise<void> {
+    const data = method === METHOD_DEFLATED ? deflateSync(content, DEFLATE_OPTIONS) : content;
+    const entry: ZipEntry = {
+      path,
+      method,
+      crc32: calculateCrc32(content),
+      compressedBytes: data.length,
+      uncompressedBytes: content.length,
+      headerOffset: sizeBytes,
+    };
+    entryByPath.set(path, entry);
+    await writeBytes(encodeLocalHeader(entry));
+    await writeBytes(data);
+  }
+
+  return {
+    hasEntry: (path) => entryByPath.has(path),
+    addStored: (path, bytes) => addEntry(path, METHOD_STORED, bytes),
+    addDeflated: (path, text) => addEntry(path, METHOD_DEFLATED, strToU8(text)),
+    async finish() {
+      await writeBytes(encodeDirectory([...entryByPath.values()], sizeBytes));
+      return sizeBytes;
+    },
+  };
+}
