@@ -20,7 +20,8 @@ export const ACTION_STATUSES = ["open", "in_progress", "done", "verified", "inef
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
 
 /** The statuses that people set. Only `applyMeasurement` sets the other two. */
-export type ManualActionStatus = "open" | "in_progress" | "done";
+export const MANUAL_ACTION_STATUSES = ["open", "in_progress", "done"] as const;
+export type ManualActionStatus = (typeof MANUAL_ACTION_STATUSES)[number];
 
 const EarlierResult = Schema.Struct({
   doneAt: Instant,

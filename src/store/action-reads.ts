@@ -27,7 +27,6 @@ export async function readActions(
 
 export interface ActionWindows extends DailyWindowTotals {
   readonly doneAt: string;
-  readonly reasonId: string;
 }
 
 /** The daily totals on both sides of `doneAt`, or `null` for an action that is not done. */
@@ -36,7 +35,7 @@ export async function readActionEffect(
   reference: ActionReference,
 ): Promise<ActionWindows | null> {
   const action = await readAction(context, reference);
-  const { doneAt, reasonId } = action;
+  const { doneAt } = action;
   if (doneAt === undefined) return null;
-  return { ...(await readActionWindows(context.repository, action, doneAt)), doneAt, reasonId };
+  return { ...(await readActionWindows(context.repository, action, doneAt)), doneAt };
 }

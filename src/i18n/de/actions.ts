@@ -45,7 +45,7 @@ export const actionsTexts: Translation<typeof english> = {
     statusAndProgress: "Status und Fortschritt",
     status: "Status",
     progress: "Fortschritt",
-    progressChoices: "Schnellauswahl für den Fortschritt",
+    progressChoices: "Schnellauswahl",
     doneDate: "Erledigt am",
     doneTime: "Erledigt um",
     doneHint:
@@ -110,9 +110,9 @@ export const actionsTexts: Translation<typeof english> = {
     start: "{{dayCount}} Tage vorher",
     end: "{{dayCount}} Tage danach",
     done: "Erledigt {{date}}",
-    label: "Minuten pro Stunde für jeden Tag. Vorher: {{before}}. Nachher: {{after}}.",
+    label: "Verlustminuten pro Stunde, Tag für Tag",
+    bar: "24 Stunden ab {{start}}: {{value}}",
     notCaptured: "nicht erfasst",
-    average: "Durchschnitt",
   },
   earlier: {
     title: "Frühere Ergebnisse",

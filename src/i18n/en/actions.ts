@@ -42,7 +42,7 @@ export const actionsTexts = {
     statusAndProgress: "Status and progress",
     status: "Status",
     progress: "Progress",
-    progressChoices: "Quick choices for progress",
+    progressChoices: "Quick choice",
     doneDate: "Done on",
     doneTime: "Done at",
     doneHint:
@@ -106,9 +106,9 @@ export const actionsTexts = {
     start: "{{dayCount}} days before",
     end: "{{dayCount}} days after",
     done: "Done {{date}}",
-    label: "Minutes per hour for each day. Before: {{before}}. After: {{after}}.",
+    label: "Loss minutes per hour, day by day",
+    bar: "24 hours from {{start}}: {{value}}",
     notCaptured: "not captured",
-    average: "Average",
   },
   earlier: {
     title: "Earlier results",

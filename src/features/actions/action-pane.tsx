@@ -1,0 +1,56 @@
+import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Action } from "@/domain/action";
+import { useFailureText } from "@/features/failures/use-failure-text";
+import { Button } from "@/ui/button";
+import { Card } from "@/ui/card";
+import { Notice } from "@/ui/notice";
+import { ScrollPane } from "@/ui/scroll-pane";
+import { Column, Row } from "@/ui/stack";
+import { StatusLabel } from "@/ui/status-label";
+
+import { EditingCards, OutcomeCards } from "./action-cards";
+import { getFormValues } from "./action-form-values";
+import { type DraftProps, useActionForm } from "./use-action-form";
+
+interface ActionPaneProps extends DraftProps {
+  readonly action: Action;
+}
+
+/** A stored action beside the list. The save bar appears below it with the first change. */
+export function ActionPane({ action, ...draftProps }: ActionPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const { describeFailure } = useFailureText();
+  const form = useActionForm({ ...draftProps, savedValues: getFormValues(action), isNew: false });
+  return (
+    <Column gap="lg" flex={1}>
+      <ScrollPane>
+        <OutcomeCards action={action} form={form} />
+        <EditingCards action={action} form={form} />
+      </ScrollPane>
+      {form.commandFailure && (
+        <Notice tone="danger" message={describeFailure(form.commandFailure)} />
+      )}
+      {form.isDirty && (
+        <Card>
+          <Row gap="sm">
+            <Row flex={1}>
+              <StatusLabel label={t("actions.form.unsaved")} tone="warning" />
+            </Row>
+            <Button size="large" label={t("common.discard.confirm")} onPress={form.discardDraft} />
+            <Button
+              variant="filled"
+              size="large"
+              icon={Tick02Icon}
+              label={t("common.save")}
+              isBusy={form.isSaving}
+              onPress={form.requestSave}
+            />
+          </Row>
+        </Card>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,27 @@
+import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
+import Factory01Icon from "@hugeicons/core-free-icons/Factory01Icon";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/ui/button";
+import { EmptyState } from "@/ui/empty-state";
+
+export function NoMachineState(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={Factory01Icon}
+      title={t("actions.list.noMachineTitle")}
+      message={t("actions.list.noMachineMessage")}
+    >
+      <Button
+        variant="filled"
+        size="large"
+        icon={Add01Icon}
+        label={t("actions.list.addMachine")}
+        onPress={() => router.push("/machines/new")}
+      />
+    </EmptyState>
+  );
+}
