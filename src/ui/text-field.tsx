@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { useFormat } from "@/i18n/use-format";
@@ -11,6 +11,8 @@ import { TextInput, type TextInputProps } from "./text-input";
 
 interface TextFieldProps extends FieldProps, TextInputProps {
   readonly suffix?: string;
+  /** A control at the end of the box, such as a unit selector. */
+  readonly trailing?: ReactNode;
   /** Shows "length / limit" without cutting the text. A multiline field defaults to `maxLength`. */
   readonly counterLimit?: number;
   readonly isDisabled?: boolean;
@@ -23,6 +25,7 @@ export function TextField({
   error,
   style,
   suffix,
+  trailing,
   counterLimit,
   isDisabled = false,
   onFocus,
@@ -67,6 +70,7 @@ export function TextField({
           }}
         />
         {suffix !== undefined && <Text tone="secondary">{suffix}</Text>}
+        {trailing}
       </View>
     </Field>
   );
