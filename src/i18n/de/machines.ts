@@ -1,4 +1,44 @@
 import type { machinesTexts as english } from "../en/machines";
 import type { Translation } from "../translation";
 
-export const machinesTexts: Translation<typeof english> = {};
+export const machinesTexts: Translation<typeof english> = {
+  add: "Maschine anlegen",
+  captureDue: "{{dueCount}} fällige erfassen",
+  empty: {
+    title: "Legen Sie Ihre erste Maschine an",
+    message: "Name und Taktzeit genügen. In einer Minute können Sie die OEE erfassen.",
+    restore: "Sicherung wiederherstellen",
+  },
+  allArchived: {
+    title: "Alle Maschinen sind archiviert",
+    message: "Legen Sie eine Maschine an oder holen Sie eine aus dem Archiv zurück.",
+  },
+  card: {
+    oeeToday: "OEE heute",
+    goodPieces: "{{pieces}} Gutteile",
+    stopped: "Steht",
+    stoppedFor: "Steht seit {{duration}}",
+    noShiftNow: "Keine Schicht",
+    noProduction: "Keine Produktion",
+    nextShift: "{{shiftName}} ab {{time}}",
+    dayUnavailable: "Die heutigen Daten sind nicht verfügbar",
+    topLoss: "Top-Verlust: {{reasonName}}",
+    noLosses: "Keine Verluste erfasst",
+    yesterday: "Gestern {{oee}}",
+    nothingCaptured: "Noch nichts erfasst",
+    due: "{{dueCount}} fällig",
+    upToDate: "Aktuell",
+  },
+  archive: {
+    title: "Archivierte Maschinen",
+    subtitle: "Ihr Verlauf bleibt in den Auswertungen",
+    emptyTitle: "Keine archivierten Maschinen",
+    emptyMessage:
+      "Archivieren Sie eine Maschine in ihren Einstellungen, wenn sie nicht mehr genutzt wird. Ihr Verlauf bleibt erhalten.",
+    restore: "Zurückholen",
+    restoreMachine: "{{name}} zurückholen",
+    restored: "{{name}} ist wieder in der Liste",
+    added: "Angelegt am {{date}}",
+    hint: "Eine zurückgeholte Maschine läuft ab jetzt weiter, ohne Rückstand an fälligen Intervallen.",
+  },
+};

@@ -1,1 +1,40 @@
-export const machinesTexts = {} as const;
+export const machinesTexts = {
+  add: "Add machine",
+  captureDue: "Capture {{dueCount}} due",
+  empty: {
+    title: "Add your first machine",
+    message: "A name and a cycle time are enough. You can capture OEE a minute from now.",
+    restore: "Restore a backup",
+  },
+  allArchived: {
+    title: "All machines are archived",
+    message: "Add a machine, or bring one back from the archive.",
+  },
+  card: {
+    oeeToday: "OEE today",
+    goodPieces: "{{pieces}} good",
+    stopped: "Stopped",
+    stoppedFor: "Stopped {{duration}}",
+    noShiftNow: "No shift now",
+    noProduction: "No production",
+    nextShift: "{{shiftName}} at {{time}}",
+    dayUnavailable: "Today’s data is not available",
+    topLoss: "Top loss: {{reasonName}}",
+    noLosses: "No losses recorded",
+    yesterday: "Yesterday {{oee}}",
+    nothingCaptured: "Nothing captured yet",
+    due: "{{dueCount}} due",
+    upToDate: "Up to date",
+  },
+  archive: {
+    title: "Archived machines",
+    subtitle: "Their history stays in the evaluations",
+    emptyTitle: "No archived machines",
+    emptyMessage: "Archive a machine in its setup when it is no longer in use. Its history stays.",
+    restore: "Restore",
+    restoreMachine: "Restore {{name}}",
+    restored: "{{name}} is back on the list",
+    added: "Added {{date}}",
+    hint: "A restored machine continues from now, with no backlog of due intervals.",
+  },
+} as const;

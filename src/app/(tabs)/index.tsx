@@ -1,0 +1,3 @@
+import { MachineListScreen } from "@/features/machines/machine-list-screen";
+
+export default MachineListScreen;

@@ -1,0 +1,70 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { removeById } from "@/domain/collection";
+import type { Failure, Result } from "@/domain/failure";
+import type { MachineSetup } from "@/domain/machine-setup";
+import { useFailureText } from "@/features/failures/use-failure-text";
+import { useAppState } from "@/store/store-hooks";
+import { useToast } from "@/ui/toast";
+import { useDiscardGuard } from "@/ui/use-discard-guard";
+import { useHaptic } from "@/ui/use-haptic";
+
+import { parseSetupForm, type SetupForm } from "./setup-form";
+import { useDraft } from "./use-draft";
+import { useValidation } from "./use-validation";
+
+export interface SetupFormState {
+  readonly form: SetupForm;
+  readonly updateForm: (changes: Partial<SetupForm>) => void;
+  readonly isDirty: boolean;
+  readonly failures: readonly Failure[];
+  /** Why the last save, archiving or deletion did not happen. */
+  readonly errorMessage: string | undefined;
+  /** Returns the parsed form, or reveals its failures and returns `undefined`. */
+  readonly validateForm: () => MachineSetup | undefined;
+  /** Returns to the machine list after a success, and keeps the form after a failure. */
+  readonly handleResult: (result: Result, successMessage: string) => void;
+}
+
+export function useSetupForm(initialForm: SetupForm): SetupFormState {
+  const { t } = useTranslation();
+  const { describeFailure } = useFailureText();
+  const showToast = useToast();
+  const playHaptic = useHaptic();
+  const machines = useAppState((state) => state.machines);
+  const { draft: form, updateDraft: updateForm, isDirty } = useDraft(initialForm);
+  const [commandFailure, setCommandFailure] = useState<Failure>();
+  const leave = useDiscardGuard(isDirty);
+
+  const otherNames = removeById(machines, form.id).map(({ name }) => name);
+  const parsedForm = parseSetupForm(form, otherNames);
+  const { visibleFailures, checkValidity } = useValidation(parsedForm.ok ? [] : parsedForm.failure);
+  const commandMessage = commandFailure && describeFailure(commandFailure);
+
+  function validateForm() {
+    setCommandFailure(undefined);
+    return checkValidity() && parsedForm.ok ? parsedForm.value : undefined;
+  }
+
+  function handleResult(result: Result, successMessage: string) {
+    if (!result.ok) {
+      setCommandFailure(result.failure);
+      playHaptic("error");
+      return;
+    }
+    showToast(successMessage);
+    leave(() => router.dismissTo("/"));
+  }
+
+  return {
+    form,
+    updateForm,
+    isDirty,
+    failures: visibleFailures,
+    errorMessage: commandMessage ?? (visibleFailures.length > 0 ? t("setup.notSaved") : undefined),
+    validateForm,
+    handleResult,
+  };
+}
