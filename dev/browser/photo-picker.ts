@@ -53,4 +53,6 @@ export const browserPhotoPicker: PhotoPicker = {
     return { status: "picked", uris: [drawPhoto(housingColor)] };
   },
   getPendingPhotos: async () => [],
+  // A data URI has no file.
+  discardPhotos: async () => undefined,
 };

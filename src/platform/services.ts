@@ -25,6 +25,8 @@ export interface PhotoPicker {
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
   /** Resolves with the photos of a pick during which Android ended the app's process. */
   getPendingPhotos(): Promise<readonly string[]>;
+  /** Removes the temporary files of picked photos. A file that is left expires at a later start. */
+  discardPhotos(uris: readonly string[]): Promise<void>;
 }
 
 export interface PickedFile {
@@ -52,6 +54,8 @@ export interface Device {
   getLanguageCode(): string;
   playHaptic(kind: HapticKind): void;
   setKeepAwake(enabled: boolean): void;
+  /** Applies to the app's native views, such as pickers and the keyboard. */
+  setColorScheme(scheme: "system" | "light" | "dark"): void;
   openSystemSettings(): void;
 }
 

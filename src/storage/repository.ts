@@ -1,6 +1,7 @@
 import * as Schema from "effect/Schema";
 
 import { Action } from "@/domain/action";
+import { BreakdownFormValues } from "@/domain/breakdown-form-values";
 import { Calendar, EMPTY_CALENDAR } from "@/domain/calendar";
 import { DayIndex } from "@/domain/day-index";
 import { DayRecord } from "@/domain/day-record";
@@ -40,6 +41,8 @@ export interface Repository extends TableContext {
   readonly monthTotalsTable: Table<MonthSummary>;
   readonly breakdownLogTable: Table<MonthBreakdowns>;
   readonly cleanupTable: Table<PendingCleanup>;
+  /** The breakdown form while the photo picker is open. It is no part of a backup. */
+  readonly breakdownDraftTable: Table<BreakdownFormValues>;
 }
 
 export function createTableContext(storage: KeyValueStorage): TableContext {
@@ -87,6 +90,10 @@ export function createRepository(storage: KeyValueStorage): Repository {
     summaryTable: createDerivedTable(MonthSummary, 2),
     monthTotalsTable: createDerivedTable(MonthSummary, 24),
     breakdownLogTable: createDerivedTable(MonthBreakdowns, 4),
+    breakdownDraftTable: createTable(context, BreakdownFormValues, {
+      cacheSize: 1,
+      isDerived: true,
+    }),
     cleanupTable: createTable(context, PendingCleanup, { cacheSize: 1, isDerived: true }),
   };
 }

@@ -1,28 +1,24 @@
 import { removeBreakdown, validateBreakdownDetails } from "@/domain/breakdown";
+import type { BreakdownPhoto } from "@/domain/breakdown-form-values";
 import { getBreakdownRange } from "@/domain/breakdown-split";
 import type { Breakdown } from "@/domain/day-record";
 import { createFailure, createSuccess, type Result, SUCCESS } from "@/domain/failure";
 import type { Machine } from "@/domain/machine";
 import { floorToMinute, MINUTE_MS, toEpochMs, toInstant } from "@/domain/time";
-import { stageCleanup, stagePhotoRetention } from "@/storage/cleanup";
+import { stageCleanup } from "@/storage/cleanup";
 import { readDay, readDayRange } from "@/storage/day-records";
-import { createPhotoUri, getPhotoPath } from "@/storage/photo-paths";
-import { commitVersioned } from "@/storage/schema-version";
 
 import { stageCapturedDays } from "./action-measurement";
 import type { AppStore, StoreContext } from "./app-store";
 import { planBreakdownChange } from "./breakdown-change";
-import { findBreakdown, getTouchedDays, readOngoingBreakdown } from "./breakdown-reads";
+import { assignPhotoUris, copyPhotos } from "./breakdown-photos";
+import { getTouchedDays, readBreakdown, readOngoingBreakdown } from "./breakdown-reads";
 import { resumeCleanup } from "./lifecycle";
-import { createNotFoundError, readMachine, updateMachine } from "./machine-reads";
+import { readMachine, updateMachine } from "./machine-reads";
 import { runCommand } from "./run-command";
 import { syncSchedule } from "./schedule-sync";
 
-export type BreakdownPhoto =
-  /** One of the breakdown's `photoUris`. */
-  | { readonly kind: "stored"; readonly uri: string }
-  /** The absolute URI of a temporary file. Saving copies it and leaves the original to the caller. */
-  | { readonly kind: "new"; readonly uri: string };
+export type { BreakdownPhoto };
 
 export interface BreakdownInput {
   /** The form creates the id of a new breakdown. */
@@ -42,22 +38,6 @@ export interface SameStopOptions {
   readonly isSameStop?: boolean;
 }
 
-interface PhotoCopy {
-  readonly sourceUri: string;
-  readonly photoUri: string;
-}
-
-async function readBreakdown(
-  context: StoreContext,
-  machineId: string,
-  id: string,
-): Promise<Breakdown> {
-  await readMachine(context.repository, machineId);
-  const breakdown = await findBreakdown(context.repository, machineId, id);
-  if (breakdown === undefined) throw createNotFoundError("breakdown", id);
-  return breakdown;
-}
-
 /** Keeps `ongoingBreakdownId` in step with the breakdown `id`. */
 async function stageOngoingState(
   { repository }: StoreContext,
@@ -67,36 +47,6 @@ async function stageOngoingState(
 ): Promise<void> {
   if (isOngoing === (machine.ongoingBreakdownId === id)) return;
   await updateMachine(repository, machine.id, { ongoingBreakdownId: isOngoing ? id : undefined });
-}
-
-/** Commits the target paths as pending cleanup before copying, so that no file can be orphaned. */
-async function copyPhotos(context: StoreContext, copies: readonly PhotoCopy[]): Promise<void> {
-  if (copies.length === 0) return;
-  const { repository, services, databaseName } = context;
-  const photoUris = copies.map(({ photoUri }) => photoUri);
-  await stageCleanup(repository, { photoUris });
-  await commitVersioned(repository);
-  for (const { sourceUri, photoUri } of copies) {
-    await services.documentFiles.copyFrom(sourceUri, getPhotoPath(databaseName, photoUri));
-  }
-  await stagePhotoRetention(repository, photoUris);
-}
-
-function assignPhotoUris(
-  { services }: StoreContext,
-  { machineId, photos }: BreakdownInput,
-  stored: Breakdown | undefined,
-): { readonly photoUris: string[]; readonly copies: PhotoCopy[] } {
-  const photoUris: string[] = [];
-  const copies: PhotoCopy[] = [];
-  for (const { kind, uri } of photos) {
-    if (kind === "new") {
-      const photoUri = createPhotoUri(machineId, services.crypto.createId());
-      copies.push({ sourceUri: uri, photoUri });
-      photoUris.push(photoUri);
-    } else if (stored?.photoUris.includes(uri) === true) photoUris.push(uri);
-  }
-  return { photoUris, copies };
 }
 
 async function stageBreakdown(
@@ -165,7 +115,7 @@ export function saveBreakdown(
   return runWithCleanup(store, async (context) => {
     const stored = options.isNew
       ? undefined
-      : await readBreakdown(context, input.machineId, input.id);
+      : await readBreakdown(context.repository, input.machineId, input.id);
     return stageBreakdown(context, input, stored, options);
   });
 }
@@ -196,7 +146,7 @@ export function endBreakdown(
 export function deleteBreakdown(store: AppStore, machineId: string, id: string): Promise<Result> {
   return runWithCleanup(store, async (context) => {
     const { repository } = context;
-    const breakdown = await readBreakdown(context, machineId, id);
+    const breakdown = await readBreakdown(repository, machineId, id);
     // Rejects if the record that holds the breakdown is unreadable.
     await readDay(repository, machineId, breakdown.productionDay);
     const touchedDays = getTouchedDays(getBreakdownRange(breakdown));

@@ -9,6 +9,8 @@ import { readDayIndex, readDays } from "@/storage/day-records";
 import { readBreakdownLog } from "@/storage/month-values";
 import type { Repository } from "@/storage/repository";
 
+import { createNotFoundError, readMachine } from "./machine-reads";
+
 /**
  * The production days whose intervals can overlap `range`. A night shift belongs to the day before,
  * and one more day on each side covers records written in another time zone.
@@ -33,6 +35,18 @@ export async function findBreakdown(
     if (breakdown !== undefined) return breakdown;
   }
   return undefined;
+}
+
+/** Ends the command or query with the failure "notFound" if the breakdown does not exist. */
+export async function readBreakdown(
+  repository: Repository,
+  machineId: string,
+  breakdownId: string,
+): Promise<Breakdown> {
+  await readMachine(repository, machineId);
+  const breakdown = await findBreakdown(repository, machineId, breakdownId);
+  if (breakdown === undefined) throw createNotFoundError("breakdown", breakdownId);
+  return breakdown;
 }
 
 /** A breakdown in an unreadable day record cannot be ended, so it does not count as ongoing. */

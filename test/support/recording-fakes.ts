@@ -16,6 +16,7 @@ export interface FakePhotoPicker extends PhotoPicker {
   /** The reply to every pick. With `null`, each pick returns one new photo. */
   result: PhotoPickResult | null;
   pendingUris: readonly string[];
+  readonly discardedUris: string[];
 }
 
 export function createFakePhotoPicker(): FakePhotoPicker {
@@ -23,6 +24,7 @@ export function createFakePhotoPicker(): FakePhotoPicker {
     requests: [],
     result: null,
     pendingUris: [],
+    discardedUris: [],
     async pickPhotos(source, maxCount) {
       picker.requests.push({ source, maxCount });
       const uri = `file:///picker/photo-${picker.requests.length}.jpg`;
@@ -32,6 +34,9 @@ export function createFakePhotoPicker(): FakePhotoPicker {
       const uris = picker.pendingUris;
       picker.pendingUris = [];
       return uris;
+    },
+    async discardPhotos(uris) {
+      picker.discardedUris.push(...uris);
     },
   };
   return picker;
@@ -79,6 +84,7 @@ export interface FakeDevice extends Device {
   readonly haptics: HapticKind[];
   languageCode: string;
   isKeptAwake: boolean;
+  colorScheme: "system" | "light" | "dark";
   systemSettingsOpenCount: number;
 }
 
@@ -88,6 +94,7 @@ export function createFakeDevice(languageCode = "en"): FakeDevice {
     haptics: [],
     languageCode,
     isKeptAwake: false,
+    colorScheme: "system",
     systemSettingsOpenCount: 0,
     getLanguageCode: () => device.languageCode,
     playHaptic(kind) {
@@ -95,6 +102,9 @@ export function createFakeDevice(languageCode = "en"): FakeDevice {
     },
     setKeepAwake(enabled) {
       device.isKeptAwake = enabled;
+    },
+    setColorScheme(scheme) {
+      device.colorScheme = scheme;
     },
     openSystemSettings() {
       device.systemSettingsOpenCount += 1;

@@ -30,7 +30,7 @@ export const breakdownsTexts: Translation<typeof english> = {
     start: "Beginn",
     duration: "Dauer",
     minuteUnit: "min",
-    countedBack: "Der Beginn wird ab jetzt zurückgerechnet, bis Sie einen wählen.",
+    countedBack: "ab jetzt zurückgerechnet",
     durationRequired: "Geben Sie die Minuten ein oder wählen Sie „Steht noch“.",
     reason: "Grund",
     reasonRequired: "Wählen Sie einen Grund.",

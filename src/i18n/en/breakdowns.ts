@@ -27,7 +27,7 @@ export const breakdownsTexts = {
     start: "Start",
     duration: "Duration",
     minuteUnit: "min",
-    countedBack: "The start counts back from now until you choose one.",
+    countedBack: "counted back from now",
     durationRequired: "Enter the minutes, or choose “Still stopped”.",
     reason: "Reason",
     reasonRequired: "Choose a reason.",

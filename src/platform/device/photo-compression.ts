@@ -36,7 +36,7 @@ async function compressPhoto(uri: string): Promise<string> {
   }
 }
 
-function deleteFiles(uris: readonly string[]): void {
+export function deleteFiles(uris: readonly string[]): void {
   // A "content:" URI is the user's own photo, not the picker's copy of it.
   const localUris = uris.filter((uri) => uri.startsWith("file:"));
   for (const uri of localUris) deleteIfExists(new File(uri));

@@ -9,7 +9,7 @@ import {
 
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from "@/platform/services";
 
-import { compressPhotos } from "./photo-compression";
+import { compressPhotos, deleteFiles } from "./photo-compression";
 
 const RESULTS_BY_ERROR_CODE = new Map<unknown, PhotoPickResult>([
   // Android: no camera app is installed or enabled.
@@ -62,4 +62,5 @@ export const devicePhotoPicker: PhotoPicker = {
     if (result === null || "code" in result || result.canceled) return [];
     return compressPhotos(result.assets.map((asset) => asset.uri));
   },
+  discardPhotos: async (uris) => deleteFiles(uris),
 };

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { BreakdownLogScreen } from "@/features/breakdowns/breakdown-log-screen";
+
+export default function BreakdownLogRoute(): ReactElement {
+  const params = useLocalSearchParams<{
+    machineId: string;
+    reasonId?: string;
+    firstDay?: string;
+    lastDay?: string;
+  }>();
+  return <BreakdownLogScreen key={JSON.stringify(params)} {...params} />;
+}

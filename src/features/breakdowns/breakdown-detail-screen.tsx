@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/ui/screen";
+import { navigateBack } from "@/ui/screen-header";
+
+import { BreakdownDetail } from "./breakdown-detail";
+import type { BreakdownReference } from "./breakdown-hrefs";
+
+export function BreakdownDetailScreen(reference: BreakdownReference): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("breakdowns.breakdown")} leading="back" isNarrow>
+      <BreakdownDetail reference={reference} onDeleted={navigateBack} />
+    </Screen>
+  );
+}
