@@ -2,7 +2,8 @@ import type { Services } from "@/platform/services";
 
 import { seedDemoPlant } from "./demo/seed-demo-plant";
 import { seedDamagedPlant, seedExtremeMachine, seedLargestPlant } from "./demo/seed-edge-cases";
-import { denyPhotoAccess, rejectWrites, suspendReads } from "./stand-ins/faults";
+import { seedPlantWithPin, seedUnreadablePin } from "./demo/seed-pin";
+import { denyPhotoAccess, rejectWrites, suspendExports, suspendReads } from "./stand-ins/faults";
 
 export interface Scenario {
   /** Runs once per installation, with working services. */
@@ -19,6 +20,9 @@ export const SCENARIOS = {
   extremes: { seed: seedExtremeMachine },
   "fifty-machines": { seed: seedLargestPlant },
   damaged: { seed: seedDamagedPlant },
+  pin: { seed: seedPlantWithPin },
+  "damaged-pin": { seed: seedUnreadablePin },
+  "slow-export": { seed: seedDemoPlant, overrideServices: suspendExports },
   "slow-storage": { overrideServices: suspendReads },
 } satisfies Record<string, Scenario>;
 

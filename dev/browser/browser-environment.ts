@@ -51,6 +51,7 @@ const browserDevice: Device = {
   getLanguageCode: () => new Intl.Locale(navigator.language).language,
   playHaptic: () => undefined,
   setKeepAwake: () => undefined,
+  setColorScheme: () => undefined,
   openSystemSettings: () => console.info("A device opens the system settings here"),
 };
 

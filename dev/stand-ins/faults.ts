@@ -1,5 +1,7 @@
 import type { Services } from "@/platform/services";
-import type { FileStorage } from "@/storage/file-storage";
+import type { FileStorage, FileWriter } from "@/storage/file-storage";
+
+const WRITE_COUNT_LIMIT = 4;
 
 function rejectWithDiskFull(): Promise<never> {
   return Promise.reject(new Error("database or disk is full (code 13 SQLITE_FULL)"));
@@ -39,4 +41,20 @@ export function suspendReads(services: Services): Services {
       getAllKeys: createPendingPromise,
     }),
   };
+}
+
+/** Lets each file in the cache take `WRITE_COUNT_LIMIT` writes, so that an export stays in progress. */
+export function suspendExports(services: Services): Services {
+  async function openWriter(path: string): Promise<FileWriter> {
+    const writer = await services.cacheFiles.openWriter(path);
+    let writeCount = 0;
+    return {
+      ...writer,
+      write(bytes) {
+        writeCount += 1;
+        return writeCount > WRITE_COUNT_LIMIT ? createPendingPromise() : writer.write(bytes);
+      },
+    };
+  }
+  return { ...services, cacheFiles: { ...services.cacheFiles, openWriter } };
 }

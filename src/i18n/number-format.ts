@@ -26,6 +26,8 @@ export interface NumberFormat {
   readonly formatMinutes: (minutes: number) => string;
   /** "5 h 41 min", "2 h" or "41 min". */
   readonly formatDuration: (minutes: number) => string;
+  /** "12 kB", "3.4 MB" or "1.2 GB", in decimal units as Android and iOS show them. */
+  readonly formatFileSize: (sizeBytes: number) => string;
 }
 
 /** Rounds half away from zero, also where the binary value lies just below the tie. */
@@ -77,6 +79,14 @@ export function createNumberFormat(language: Language): NumberFormat {
     return remainder === 0 ? hoursText : `${hoursText} ${formatMinutes(remainder)}`;
   }
 
+  function formatFileSize(sizeBytes: number): string {
+    const kilobytes = Math.ceil(sizeBytes / 1e3);
+    if (kilobytes < 1000) return `${formatDecimal(kilobytes, 0)} kB`;
+    const megabytes = roundDecimal(sizeBytes / 1e6, 1);
+    if (megabytes < 1000) return `${formatDecimal(megabytes)} MB`;
+    return `${formatDecimal(sizeBytes / 1e9)} GB`;
+  }
+
   function formatTargetGap(ratioDifference: number): string {
     const difference = roundDecimal(ratioDifference * 100, 1);
     if (difference === 0) return t("common.onTarget");
@@ -101,5 +111,6 @@ export function createNumberFormat(language: Language): NumberFormat {
     formatTargetGap,
     formatMinutes,
     formatDuration,
+    formatFileSize,
   };
 }

@@ -10,8 +10,12 @@ import { useDescriptionContext } from "./use-failure-text";
 
 const MAX_NAMED_VALUE_COUNT = 5;
 
+interface StorageNoticesProps {
+  readonly hasSettingsLink?: boolean;
+}
+
 /** Reports full storage and unreadable values. Renders nothing while storage is healthy. */
-export function StorageNotices(): ReactElement {
+export function StorageNotices({ hasSettingsLink = true }: StorageNoticesProps): ReactElement {
   const { t } = useTranslation();
   const context = useDescriptionContext();
   const isStorageFull = useAppState((state) => state.isStorageFull);
@@ -20,6 +24,10 @@ export function StorageNotices(): ReactElement {
     .slice(0, MAX_NAMED_VALUE_COUNT)
     .map((key) => describeStoredValue(key, context));
   if (unreadableKeys.length > MAX_NAMED_VALUE_COUNT) names.push("…");
+  const settingsLink = {
+    label: t("shell.tabs.settings"),
+    onPress: () => router.navigate("/settings"),
+  };
   return (
     <>
       {isStorageFull && (
@@ -34,7 +42,7 @@ export function StorageNotices(): ReactElement {
           tone="warning"
           title={t("shell.unreadable.title", { count: unreadableKeys.length })}
           message={t("shell.unreadable.message", { names: names.join("; ") })}
-          action={{ label: t("shell.tabs.settings"), onPress: () => router.navigate("/settings") }}
+          action={hasSettingsLink ? settingsLink : undefined}
         />
       )}
     </>

@@ -1,1 +1,50 @@
-export const settingsTexts = {} as const;
+export const settingsTexts = {
+  display: "Display",
+  language: "Language",
+  theme: "Theme",
+  themes: { system: "System", light: "Light", dark: "Dark" },
+  keepAwake: {
+    title: "Keep the screen on",
+    description: "For a tablet mounted at the machine",
+  },
+  plant: "Plant",
+  pin: {
+    description: "Protects the setup from changes",
+    set: "On",
+    unset: "Off",
+    unreadable: "Damaged",
+  },
+  calendar: { title: "Calendar", description: "Holidays, shutdowns and extra shifts" },
+  archive: {
+    title: "Archive",
+    empty: "No archived machines",
+    machineCount_one: "{{count}} archived machine",
+    machineCount_other: "{{count}} archived machines",
+  },
+  data: "Data",
+  exportDescription: "Intervals, losses, breakdowns and actions",
+  restore: { title: "Restore a backup", description: "Replaces the data on this device" },
+  deleteAll: { title: "Delete all data", description: "Returns Taktlog to a fresh install" },
+  storage: {
+    title: "Storage",
+    total: "About {{size}}",
+    records: "Records",
+    photos: "Photos ({{photoCount}})",
+    exports: "Last export or backup",
+    failed: "The storage use could not be measured.",
+  },
+  version: "Version {{version}}",
+  offline: {
+    title: "Works offline",
+    description: "Nothing leaves this device unless you share it",
+  },
+  oeeGuide: {
+    title: "What is OEE?",
+    description: "The figure explained with one example",
+    example: "Example: one hour at 30 s per piece, with a 10 min stop, 84 good pieces and 6 scrap.",
+    availability: "The machine ran for 50 of 60 minutes.",
+    performance: "It made 90 pieces; 100 were possible in that time.",
+    quality: "84 of the 90 pieces were good.",
+    oee: "84 good pieces, of 120 in a perfect hour.",
+  },
+} as const;

@@ -7,7 +7,7 @@ import {
 } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getLocales } from "expo-localization";
-import { Linking } from "react-native";
+import { Appearance, Linking } from "react-native";
 
 import type { Device, HapticKind } from "@/platform/services";
 
@@ -33,5 +33,7 @@ export const nativeDevice: Device = {
     const apply = enabled ? activateKeepAwakeAsync : deactivateKeepAwake;
     logRejection(`setKeepAwake(${enabled})`, apply(KEEP_AWAKE_TAG));
   },
+  setColorScheme: (scheme) =>
+    Appearance.setColorScheme(scheme === "system" ? "unspecified" : scheme),
   openSystemSettings: () => logRejection("openSystemSettings()", Linking.openSettings()),
 };

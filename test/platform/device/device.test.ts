@@ -1,5 +1,6 @@
 import * as Haptics from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { Appearance } from "react-native";
 
 import { nativeDevice } from "@/platform/device/device";
 
@@ -30,4 +31,15 @@ test.each([
   nativeDevice.setKeepAwake(enabled);
 
   expect(nativeFunction).toHaveBeenCalledWith("taktlog");
+});
+
+test.each([
+  ["dark", "dark"],
+  ["system", "unspecified"],
+] as const)("setColorScheme(%s) sets the appearance to %s", (scheme, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme").mockImplementation();
+
+  nativeDevice.setColorScheme(scheme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });
