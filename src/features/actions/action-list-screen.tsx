@@ -1,4 +1,3 @@
-import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
 import Task01Icon from "@hugeicons/core-free-icons/Task01Icon";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
@@ -11,10 +10,8 @@ import { readActions } from "@/store/action-reads";
 import { useAppState, useNowMs } from "@/store/store-hooks";
 import { useQuery } from "@/store/use-query";
 import { useLayout } from "@/theme/use-layout";
-import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { Screen } from "@/ui/screen";
-import { SelectButton } from "@/ui/select-button";
 import { SkeletonCard, SkeletonGroup } from "@/ui/skeleton";
 import { Column, Row } from "@/ui/stack";
 import { useDiscardGuard } from "@/ui/use-discard-guard";
@@ -29,12 +26,11 @@ import {
 import { getActionHref } from "./action-href";
 import { ActionList } from "./action-list";
 import { ActionPane } from "./action-pane";
+import { MachineFilter, NewActionButton } from "./list-controls";
 import { NoMachineState } from "./no-machine-state";
 import { StatusChips } from "./status-chips";
 import { UnreadableActionsNotice } from "./unreadable-actions-notice";
 import { useActionSelection } from "./use-action-selection";
-
-const ALL_MACHINES = "";
 
 interface ActionListScreenProps {
   /** Limits the screen to one machine. Without it, the header has a machine filter. */
@@ -86,29 +82,6 @@ export function ActionListScreen({
   const subtitle = [machineName, ...listActionCounts(actions, today, t)]
     .filter(Boolean)
     .join(" · ");
-  const renderNewButton = (isExpanded: boolean): ReactElement => (
-    <Button
-      variant={selection.isDirty ? "outline" : "filled"}
-      size={isPhone ? "large" : "regular"}
-      icon={Add01Icon}
-      label={t("actions.newAction")}
-      isExpanded={isExpanded}
-      onPress={() =>
-        router.push({ pathname: "/actions/new", params: machineId === null ? {} : { machineId } })
-      }
-    />
-  );
-  const machineFilter = isTab && activeMachines.length > 1 && (
-    <SelectButton
-      label={t("common.machine")}
-      options={[
-        { value: ALL_MACHINES, label: t("common.allMachines") },
-        ...activeMachines.map(({ id, name }) => ({ value: id, label: name })),
-      ]}
-      value={machineId ?? ALL_MACHINES}
-      onChange={(id) => void changeFilter({ machineId: id === ALL_MACHINES ? null : id })}
-    />
-  );
   const hasActions = actions.length > 0;
 
   return (
@@ -118,11 +91,22 @@ export function ActionListScreen({
       leading={isTab ? undefined : "back"}
       trailing={
         <>
-          {machineFilter}
-          {hasActions && !isPhone && renderNewButton(false)}
+          {isTab && activeMachines.length > 1 && (
+            <MachineFilter
+              machines={activeMachines}
+              machineId={machineId}
+              onChange={(id) => void changeFilter({ machineId: id })}
+            />
+          )}
+          {hasActions && !isPhone && (
+            <NewActionButton
+              machineId={machineId}
+              variant={selection.isDirty ? "outline" : "filled"}
+            />
+          )}
         </>
       }
-      actions={hasActions && isPhone && renderNewButton(true)}
+      actions={hasActions && isPhone && <NewActionButton machineId={machineId} isExpanded />}
       body={hasActions ? "fixed" : "scroll"}
     >
       {machineId === null && <UnreadableActionsNotice />}
@@ -139,7 +123,7 @@ export function ActionListScreen({
           title={t("actions.list.emptyTitle")}
           message={t("actions.list.emptyMessage")}
         >
-          {renderNewButton(false)}
+          <NewActionButton machineId={machineId} />
         </EmptyState>
       )}
       {hasActions && (

@@ -1,0 +1,60 @@
+import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Machine } from "@/domain/machine";
+import { useLayout } from "@/theme/use-layout";
+import { Button, type ButtonVariant } from "@/ui/button";
+import { SelectButton } from "@/ui/select-button";
+
+const ALL_MACHINES = "";
+
+interface NewActionButtonProps {
+  /** Preselects the machine in the form. */
+  readonly machineId: string | null;
+  readonly variant?: ButtonVariant;
+  readonly isExpanded?: boolean;
+}
+
+export function NewActionButton({
+  machineId,
+  variant = "filled",
+  isExpanded,
+}: NewActionButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const params = machineId === null ? {} : { machineId };
+  return (
+    <Button
+      variant={variant}
+      size={isPhone ? "large" : "regular"}
+      icon={Add01Icon}
+      label={t("actions.newAction")}
+      isExpanded={isExpanded}
+      onPress={() => router.push({ pathname: "/actions/new", params })}
+    />
+  );
+}
+
+interface MachineFilterProps {
+  readonly machines: readonly Machine[];
+  /** `null` stands for all machines. */
+  readonly machineId: string | null;
+  readonly onChange: (machineId: string | null) => void;
+}
+
+export function MachineFilter({ machines, machineId, onChange }: MachineFilterProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SelectButton
+      label={t("common.machine")}
+      options={[
+        { value: ALL_MACHINES, label: t("common.allMachines") },
+        ...machines.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      value={machineId ?? ALL_MACHINES}
+      onChange={(value) => onChange(value === ALL_MACHINES ? null : value)}
+    />
+  );
+}
