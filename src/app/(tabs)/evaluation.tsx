@@ -1,1 +1,9 @@
-export { NotFoundScreen as default } from "@/features/failures/not-found-screen";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { EvaluationTabScreen } from "@/features/evaluation/evaluation-tab-screen";
+
+export default function EvaluationTabRoute(): ReactElement {
+  const params = useLocalSearchParams();
+  return <EvaluationTabScreen params={params} />;
+}

@@ -1,14 +1,7 @@
 import type { Href } from "expo-router";
 
-import type { PeriodKind } from "@/domain/period";
-
-interface EvaluationParams {
-  readonly view?: "trend" | "pareto";
-  readonly periodKind?: PeriodKind;
-  readonly day?: string;
-  readonly shiftName?: string;
-}
+import type { EvaluationParams } from "./selection";
 
 export function getEvaluationHref(machineId: string, params: EvaluationParams = {}): Href {
-  return { pathname: "/machines/[machineId]/evaluation", params: { machineId, ...params } };
+  return { pathname: "/machines/[machineId]/evaluation", params: { ...params, machineId } };
 }

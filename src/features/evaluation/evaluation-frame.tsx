@@ -1,0 +1,112 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { PeriodSums } from "@/domain/evaluation";
+import { spacing } from "@/theme/tokens";
+import { useLayout } from "@/theme/use-layout";
+import { ChipBar } from "@/ui/chip";
+import { OeeInfoButton } from "@/ui/oee-info-button";
+import { Screen } from "@/ui/screen";
+import { SegmentedControl } from "@/ui/segmented-control";
+import { Column, Row } from "@/ui/stack";
+import { Text } from "@/ui/text";
+
+import { PeriodControls } from "./period-controls";
+import { formatCoverage, formatWeekNumber } from "./period-labels";
+import type { Selection } from "./selection";
+import { updateSelection } from "./update-selection";
+import { useDisplayContext } from "./use-display-context";
+
+interface EvaluationFrameProps {
+  readonly selection: Selection;
+  readonly today: string;
+  /** The label of the view beside "Pareto". */
+  readonly trendLabel: string;
+  /** Absent while the period loads. */
+  readonly sums: PeriodSums | undefined;
+  /** Set on the tab. A screen without it has a back button and shows `machineName`. */
+  readonly machineSelect?: ReactNode;
+  readonly machineName?: string;
+  readonly filters: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** The header and the controls that the evaluations of a machine and of the plant share. */
+export function EvaluationFrame({
+  selection,
+  today,
+  trendLabel,
+  sums,
+  machineSelect,
+  machineName,
+  filters,
+  children,
+}: EvaluationFrameProps): ReactElement {
+  const display = useDisplayContext();
+  const { t } = display;
+  const { hasTwoPanes } = useLayout();
+  const isTab = machineSelect !== undefined;
+  const subject = isTab ? undefined : machineName;
+  const details = [
+    formatWeekNumber(selection.period, display),
+    sums && formatCoverage(sums, display),
+  ];
+  const subtitle = [subject, ...(hasTwoPanes ? details : [])].filter(Boolean).join(" · ");
+  const viewControl = (
+    <SegmentedControl
+      label={t("evaluation.view.label")}
+      options={[
+        { value: "trend", label: trendLabel },
+        { value: "pareto", label: t("evaluation.view.pareto") },
+      ]}
+      value={selection.view}
+      onChange={(view) => updateSelection({ view })}
+    />
+  );
+  const periodControls = <PeriodControls selection={selection} today={today} />;
+
+  return (
+    <Screen
+      title={t("evaluation.title")}
+      subtitle={subtitle || undefined}
+      leading={isTab ? undefined : "back"}
+      trailing={
+        <>
+          {machineSelect}
+          {hasTwoPanes && filters}
+        </>
+      }
+    >
+      {hasTwoPanes ? (
+        <Row gap="sm" justify="space-between" isWrapping>
+          <Row gap="xs">
+            {viewControl}
+            <OeeInfoButton />
+          </Row>
+          {periodControls}
+        </Row>
+      ) : (
+        <Column gap="sm">
+          <ChipBar>
+            {viewControl}
+            {filters}
+          </ChipBar>
+          {periodControls}
+          <Row justify="space-between" style={styles.details}>
+            <Text variant="small" tone="secondary" style={styles.detailText}>
+              {details.filter(Boolean).join(" · ")}
+            </Text>
+            <OeeInfoButton />
+          </Row>
+        </Column>
+      )}
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The info button's touch area provides the spacing around this row.
+  details: { marginTop: -spacing.sm, marginBottom: -spacing.lg },
+  detailText: { flex: 1 },
+});

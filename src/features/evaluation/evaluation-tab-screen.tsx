@@ -1,0 +1,71 @@
+import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
+import ChartColumnIcon from "@hugeicons/core-free-icons/ChartColumnIcon";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppState } from "@/store/store-hooks";
+import { useLayout } from "@/theme/use-layout";
+import { Button } from "@/ui/button";
+import { EmptyState } from "@/ui/empty-state";
+import { Screen } from "@/ui/screen";
+import { SelectButton } from "@/ui/select-button";
+
+import { MachineEvaluation } from "./machine-evaluation";
+import type { RawParams } from "./selection";
+import { updateSelection } from "./update-selection";
+
+const ALL_MACHINES = "";
+/** Leaves room for the title beside a long machine name. */
+const MAX_SELECT_WIDTH_RATIO = 0.48;
+
+export function EvaluationTabScreen({ params }: { readonly params: RawParams }): ReactElement {
+  const { t } = useTranslation();
+  const { width } = useLayout();
+  const machines = useAppState((state) => state.machines);
+  const [firstMachine] = machines;
+  if (firstMachine === undefined) return <NoMachinesScreen />;
+
+  const hasPlant = machines.length > 1;
+  const machine = machines.find(({ id }) => id === params.machineId) ?? firstMachine;
+  const machineOptions = [...machines]
+    .sort((first, second) => Number(first.archived) - Number(second.archived))
+    .map(({ id, name, archived }) => ({
+      value: id,
+      label: name,
+      description: archived ? t("evaluation.archived") : undefined,
+    }));
+  const plantOptions = hasPlant ? [{ value: ALL_MACHINES, label: t("common.allMachines") }] : [];
+  const machineSelect = (
+    <SelectButton
+      label={t("common.machine")}
+      options={[...plantOptions, ...machineOptions]}
+      value={machine?.id ?? ALL_MACHINES}
+      onChange={(id) =>
+        updateSelection({ machineId: id || undefined, shiftName: undefined, productId: undefined })
+      }
+      style={{ maxWidth: width * MAX_SELECT_WIDTH_RATIO }}
+    />
+  );
+  return <MachineEvaluation machine={machine} params={params} machineSelect={machineSelect} />;
+}
+
+function NoMachinesScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("evaluation.title")}>
+      <EmptyState
+        icon={ChartColumnIcon}
+        title={t("evaluation.noMachines.title")}
+        message={t("evaluation.noMachines.message")}
+      >
+        <Button
+          variant="filled"
+          icon={Add01Icon}
+          label={t("evaluation.noMachines.action")}
+          onPress={() => router.push("/machines/new")}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

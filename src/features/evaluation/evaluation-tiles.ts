@@ -1,0 +1,66 @@
+import { calculateOee, calculateTimeSplit, type OeeTotals } from "@/domain/oee";
+import type { PeriodKind } from "@/domain/period";
+import type { Totals } from "@/domain/totals";
+import type { Format } from "@/i18n/format";
+import { roundDecimal } from "@/i18n/number-format";
+import type { FigureTile } from "@/ui/figure-tiles";
+
+import type { DisplayContext } from "./display-context";
+
+/** The change between the two ratios as displayed, so that the three numbers add up. */
+export function getChangeBadge(
+  ratio: number | null,
+  previousRatio: number | null | undefined,
+  format: Format,
+): FigureTile["badge"] {
+  if (ratio === null || previousRatio === null || previousRatio === undefined) return undefined;
+  const change = roundDecimal(ratio, 3) - roundDecimal(previousRatio, 3);
+  const label = format.formatSignedPoints(change);
+  if (change === 0) return { label, tone: "neutral" };
+  return { label, tone: change > 0 ? "success" : "danger" };
+}
+
+interface OeeTilesInput {
+  readonly totals: OeeTotals & Pick<Totals, "scrapPcs">;
+  readonly targetOeePct: number;
+  /** Absent while the previous period loads. */
+  readonly previous?: { readonly kind: PeriodKind; readonly totals: OeeTotals };
+}
+
+/** OEE, availability, performance and quality, each with its change against `previous`. */
+export function listOeeTiles(
+  { totals, targetOeePct, previous }: OeeTilesInput,
+  { t, format }: DisplayContext,
+): FigureTile[] {
+  const figures = calculateOee(totals);
+  const previousFigures = previous && calculateOee(previous.totals);
+  const { downMin, performanceLossMin } = calculateTimeSplit(totals);
+  const previousOee = previousFigures?.oee ?? null;
+  const captions = {
+    oee:
+      previous && previousOee !== null
+        ? t(`evaluation.valueBefore.${previous.kind}`, { value: format.formatPercent(previousOee) })
+        : t("common.target", { value: format.formatPercent(targetOeePct / 100, 0) }),
+    availability: t("evaluation.stoppedTime", { duration: format.formatDuration(downMin) }),
+    performance: t("evaluation.slowTime", { duration: format.formatDuration(performanceLossMin) }),
+    quality: t("evaluation.scrapCount", { pieces: format.formatInteger(totals.scrapPcs) }),
+  };
+  return (["oee", "availability", "performance", "quality"] as const).map((name) => ({
+    label: t(`common.${name}`),
+    value: format.formatPercent(figures[name]),
+    badge: getChangeBadge(figures[name], previousFigures?.[name], format),
+    caption: captions[name],
+  }));
+}
+
+export function getGoodPiecesTile(
+  goodPcs: number,
+  targetPcs: number,
+  { t, format }: DisplayContext,
+): FigureTile {
+  return {
+    label: t("common.goodPieces"),
+    value: format.formatInteger(goodPcs),
+    caption: t("common.target", { value: format.formatInteger(targetPcs) }),
+  };
+}

@@ -1,0 +1,119 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { spacing, touchTargets } from "@/theme/tokens";
+import { useLayout } from "@/theme/use-layout";
+import { Card } from "@/ui/card";
+import { Dot } from "@/ui/dot";
+import { Notice } from "@/ui/notice";
+import { Column } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { Touchable } from "@/ui/touchable";
+
+import { describeParetoEntry, type ParetoEntry } from "./pareto-entries";
+import { useDisplayContext } from "./use-display-context";
+
+interface ParetoRankingProps {
+  readonly entries: readonly ParetoEntry[];
+  readonly unexplainedMin: number;
+  readonly onSelect: (key: string) => void;
+}
+
+export function ParetoRanking({
+  entries,
+  unexplainedMin,
+  onSelect,
+}: ParetoRankingProps): ReactElement {
+  const { t, format } = useDisplayContext();
+  const { hasTwoPanes } = useLayout();
+  const rows = entries.map((entry, index) => (
+    <RankingRow key={entry.key} entry={entry} rank={index + 1} onSelect={onSelect} />
+  ));
+  const unexplainedNotice = Math.round(unexplainedMin) > 0 && (
+    <Notice
+      isFlush
+      tone="warning"
+      message={t("evaluation.pareto.unexplained", {
+        duration: format.formatDuration(unexplainedMin),
+      })}
+    />
+  );
+  return (
+    <Card
+      title={t("evaluation.pareto.ranking")}
+      trailing={
+        <Text variant="caption" tone="secondary">
+          {t("evaluation.pareto.cumulative")}
+        </Text>
+      }
+      isFlush
+      style={styles.growing}
+    >
+      {hasTwoPanes ? (
+        // The list takes the chart's height and scrolls within it.
+        <View style={styles.growing}>
+          <ScrollView nestedScrollEnabled style={StyleSheet.absoluteFill}>
+            {rows}
+          </ScrollView>
+        </View>
+      ) : (
+        rows
+      )}
+      {unexplainedNotice}
+    </Card>
+  );
+}
+
+interface RankingRowProps {
+  readonly entry: ParetoEntry;
+  readonly rank: number;
+  readonly onSelect: (key: string) => void;
+}
+
+function RankingRow({ entry, rank, onSelect }: RankingRowProps): ReactElement {
+  const display = useDisplayContext();
+  const { t, format, colors } = display;
+  const { key, name, color, minutes, cumulativeRatio, breakdownCount } = entry;
+  return (
+    <Touchable
+      label={`${rank}. ${describeParetoEntry(entry, display)}`}
+      onPress={() => onSelect(key)}
+      style={[styles.row, rank > 1 && { borderTopWidth: 1, borderColor: colors.border }]}
+    >
+      <Text variant="small" tone="secondary" isTabular style={styles.rank}>
+        {rank}
+      </Text>
+      <Dot color={color} />
+      <Column flex={1}>
+        <Text weight={rank === 1 ? "medium" : "regular"} numberOfLines={2}>
+          {name}
+        </Text>
+        {breakdownCount > 0 && (
+          <Text variant="caption" tone="secondary">
+            {t("evaluation.breakdownCount", { count: breakdownCount })}
+          </Text>
+        )}
+      </Column>
+      <Text weight="medium" isTabular>
+        {format.formatMinutes(minutes)}
+      </Text>
+      <Text variant="small" tone="secondary" align="right" isTabular style={styles.share}>
+        {format.formatPercent(cumulativeRatio, 0)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: touchTargets.large,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  rank: { minWidth: spacing.lg },
+  share: { minWidth: spacing.xxxl },
+});

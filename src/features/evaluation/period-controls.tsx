@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import {
+  containsDay,
+  getNextPeriod,
+  getPreviousPeriod,
+  type Period,
+  PERIOD_KINDS,
+} from "@/domain/period";
+import { useLayout } from "@/theme/use-layout";
+import { Button } from "@/ui/button";
+import { DayPicker } from "@/ui/day-picker";
+import { PeriodStepper } from "@/ui/period-stepper";
+import { SegmentedControl } from "@/ui/segmented-control";
+import { Row } from "@/ui/stack";
+
+import { formatPeriod } from "./period-labels";
+import { MIN_DAY, type Selection } from "./selection";
+import { updateSelection } from "./update-selection";
+import { useDisplayContext } from "./use-display-context";
+
+// Keeps the arrows in place while the label changes.
+const STEPPER_WIDTH = 288;
+
+interface PeriodControlsProps {
+  readonly selection: Selection;
+  readonly today: string;
+}
+
+export function PeriodControls({ selection, today }: PeriodControlsProps): ReactElement {
+  const { t, format } = useDisplayContext();
+  const { hasTwoPanes } = useLayout();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { period, day } = selection;
+  const isCurrent = containsDay(period, today);
+
+  // Without a `day`, the selection follows today across midnight.
+  function selectPeriod(next: Period): void {
+    updateSelection({ day: containsDay(next, today) ? undefined : next.firstDay });
+  }
+
+  return (
+    <Row gap="sm" isWrapping style={styles.controls}>
+      <SegmentedControl
+        label={t("evaluation.period")}
+        options={PERIOD_KINDS.map((value) => ({
+          value,
+          label: t(`evaluation.periodKind.${value}`),
+        }))}
+        value={period.kind}
+        onChange={(periodKind) => updateSelection({ periodKind })}
+        style={!hasTwoPanes && styles.growing}
+      />
+      <Row gap="sm" style={[styles.controls, !hasTwoPanes && styles.growing]}>
+        <PeriodStepper
+          label={formatPeriod(period, format)}
+          previousLabel={t("evaluation.previousPeriod")}
+          nextLabel={t("evaluation.nextPeriod")}
+          isPreviousDisabled={period.firstDay <= MIN_DAY}
+          isNextDisabled={isCurrent}
+          onPrevious={() => selectPeriod(getPreviousPeriod(period))}
+          onNext={() => selectPeriod(getNextPeriod(period))}
+          onLabelPress={() => setIsPickerOpen(true)}
+          style={styles.stepper}
+        />
+        <Button
+          label={t("common.today")}
+          isDisabled={isCurrent}
+          onPress={() => updateSelection({ day: undefined })}
+        />
+      </Row>
+      <DayPicker
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        title={t("evaluation.chooseDate")}
+        value={day}
+        minDay={MIN_DAY}
+        maxDay={today}
+        onSelect={(selectedDay) => updateSelection({ day: selectedDay })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexShrink: 1 },
+  growing: { flexGrow: 1 },
+  stepper: { width: STEPPER_WIDTH, flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,66 @@
+import { defineShot, type ShotContext } from "./define-shot";
+
+const PRESS_URL = "/machines/press-2/evaluation";
+const LAST_WEEK_URL = `${PRESS_URL}?day=2027-01-04`;
+const EXTREME_URL = "/machines/extreme/evaluation";
+
+function pressBar(index: number): (context: ShotContext) => Promise<void> {
+  return ({ page }) =>
+    page
+      .getByRole("group", { name: /pieces per|Stück pro|by reason|nach Grund/ })
+      .getByRole("button")
+      .nth(index)
+      .click();
+}
+
+async function scrollDown({ page }: ShotContext): Promise<void> {
+  await page.getByRole("group", { name: /^MTBF/ }).scrollIntoViewIfNeeded();
+}
+
+defineShot({ name: "evaluation-week", state: "full", url: LAST_WEEK_URL });
+defineShot({ name: "evaluation-week-end", state: "other", url: LAST_WEEK_URL, steps: scrollDown });
+defineShot({ name: "evaluation-day", state: "other", url: `${PRESS_URL}?periodKind=day` });
+defineShot({
+  name: "evaluation-month",
+  state: "other",
+  url: `${PRESS_URL}?periodKind=month&day=2026-12-01`,
+});
+defineShot({
+  name: "evaluation-year",
+  state: "other",
+  url: `${PRESS_URL}?periodKind=year&day=2026-12-01`,
+});
+defineShot({ name: "evaluation-tab", state: "other", url: "/evaluation?machineId=press-2" });
+defineShot({
+  name: "evaluation-day-sheet",
+  state: "other",
+  url: LAST_WEEK_URL,
+  steps: pressBar(1),
+});
+defineShot({
+  name: "evaluation-hour-sheet",
+  state: "other",
+  url: `${PRESS_URL}?periodKind=day`,
+  steps: pressBar(1),
+});
+defineShot({ name: "evaluation-empty", state: "other", url: `${PRESS_URL}?day=2020-01-01` });
+defineShot({
+  name: "evaluation-no-machines",
+  state: "other",
+  url: "/evaluation",
+  scenario: "empty",
+});
+defineShot({ name: "evaluation-extremes", state: "other", url: EXTREME_URL, scenario: "extremes" });
+defineShot({ name: "pareto", state: "full", url: `${LAST_WEEK_URL}&view=pareto` });
+defineShot({
+  name: "pareto-sheet",
+  state: "full",
+  url: `${LAST_WEEK_URL}&view=pareto`,
+  steps: pressBar(0),
+});
+defineShot({
+  name: "pareto-extremes",
+  state: "other",
+  url: `${EXTREME_URL}?view=pareto`,
+  scenario: "extremes",
+});
