@@ -17,7 +17,7 @@ import { getTouchedDays } from "./breakdown-reads";
 
 export async function readActionWindows(
   repository: Repository,
-  { machineId, reasonId }: Action,
+  { machineId, reasonId }: Pick<Action, "machineId" | "reasonId">,
   doneAt: string,
 ): Promise<DailyWindowTotals> {
   const doneAtMs = toEpochMs(doneAt);

@@ -1,5 +1,6 @@
 import { type Action, compareActions } from "@/domain/action";
 import type { DailyWindowTotals } from "@/domain/effectiveness";
+import { toInstant } from "@/domain/time";
 
 import { type ActionReference, readAction } from "./action-commands";
 import { readActionWindows } from "./action-measurement";
@@ -38,4 +39,13 @@ export async function readActionEffect(
   const { doneAt } = action;
   if (doneAt === undefined) return null;
   return { ...(await readActionWindows(context.repository, action, doneAt)), doneAt };
+}
+
+/** The windows that an action on this reason would have if it were done now. */
+export async function readCurrentWindows(
+  { repository, nowMs }: StoreContext,
+  reason: Pick<Action, "machineId" | "reasonId">,
+): Promise<ActionWindows> {
+  const doneAt = toInstant(nowMs);
+  return { ...(await readActionWindows(repository, reason, doneAt)), doneAt };
 }

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import type { Action } from "@/domain/action";
 import { useMachine, useNowMs } from "@/store/store-hooks";
-import { TwoPane } from "@/ui/two-pane";
+import { useLayout } from "@/theme/use-layout";
 
-import { EditingCards, OutcomeCards } from "./action-cards";
+import { ActionCards } from "./action-cards";
 import { ActionFormScreen } from "./action-form-screen";
 import { getFormValues } from "./action-form-values";
 import { getStatusDisplay } from "./action-status";
@@ -21,6 +21,7 @@ interface ActionEditorProps extends DraftProps {
 /** A stored action on the whole screen. */
 export function ActionEditor({ action, onBack, ...formOptions }: ActionEditorProps): ReactElement {
   const { t } = useTranslation();
+  const { hasTwoPanes } = useLayout();
   const machine = useMachine(action.machineId);
   const status = getStatusDisplay(action, useNowMs(), t);
   const form = useActionForm({ ...formOptions, savedValues: getFormValues(action), isNew: false });
@@ -32,10 +33,7 @@ export function ActionEditor({ action, onBack, ...formOptions }: ActionEditorPro
       onLeadingPress={onBack}
       form={form}
     >
-      <TwoPane
-        start={<OutcomeCards action={action} form={form} />}
-        end={<EditingCards action={action} form={form} />}
-      />
+      <ActionCards action={action} form={form} hasTwoColumns={hasTwoPanes} />
     </ActionFormScreen>
   );
 }

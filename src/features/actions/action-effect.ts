@@ -41,7 +41,9 @@ export function getEffectOutcome(comparison: Comparison): EffectOutcome {
 export function formatLossRate(totals: WindowTotals, { t, format }: TextContext): string {
   const lossPerHour = getLossPerHour(totals);
   if (lossPerHour === undefined) return NO_VALUE;
-  return t("actions.effect.rate", { value: format.formatDecimal(lossPerHour) });
+  // With one decimal, a drop from 0.14 to 0.09 would read as 0.1 to 0.1.
+  const fractionDigits = lossPerHour > 0 && lossPerHour < 1 ? 2 : 1;
+  return t("actions.effect.rate", { value: format.formatDecimal(lossPerHour, fractionDigits) });
 }
 
 /** "−33% (6.0 min/h before, 4.0 min/h after)", or the cause of a missing percentage. */

@@ -32,6 +32,9 @@ import { StatusChips } from "./status-chips";
 import { UnreadableActionsNotice } from "./unreadable-actions-notice";
 import { useActionSelection } from "./use-action-selection";
 
+// A third count would wrap beside the machine filter.
+const PHONE_COUNT_LIMIT = 2;
+
 interface ActionListScreenProps {
   /** Limits the screen to one machine. Without it, the header has a machine filter. */
   readonly machineId?: string;
@@ -79,9 +82,11 @@ export function ActionListScreen({
   const isTab = fixedMachineId === undefined;
   const lacksMachines = isTab && activeMachines.length === 0;
   const machineName = machines.find(({ id }) => id === fixedMachineId)?.name;
-  const subtitle = [machineName, ...listActionCounts(actions, today, t)]
-    .filter(Boolean)
-    .join(" · ");
+  const countTexts = listActionCounts(actions, today, t).slice(
+    0,
+    isPhone ? PHONE_COUNT_LIMIT : undefined,
+  );
+  const subtitle = [machineName, ...countTexts].filter(Boolean).join(" · ");
   const hasActions = actions.length > 0;
 
   return (

@@ -11,7 +11,7 @@ import { ScrollPane } from "@/ui/scroll-pane";
 import { Column, Row } from "@/ui/stack";
 import { StatusLabel } from "@/ui/status-label";
 
-import { EditingCards, OutcomeCards } from "./action-cards";
+import { ActionCards } from "./action-cards";
 import { getFormValues } from "./action-form-values";
 import { type DraftProps, useActionForm } from "./use-action-form";
 
@@ -27,8 +27,7 @@ export function ActionPane({ action, ...draftProps }: ActionPaneProps): ReactEle
   return (
     <Column gap="lg" flex={1}>
       <ScrollPane>
-        <OutcomeCards action={action} form={form} />
-        <EditingCards action={action} form={form} />
+        <ActionCards action={action} form={form} hasTwoColumns={false} />
       </ScrollPane>
       {form.commandFailure && (
         <Notice tone="danger" message={describeFailure(form.commandFailure)} />

@@ -36,7 +36,7 @@ export function DetailsCard({ form }: { readonly form: ActionForm }): ReactEleme
   const lacksReasons = values.machineId !== "" && reasonOptions.length === 0;
 
   return (
-    <Card title={t("actions.form.details")}>
+    <Card title={t("actions.form.details")} style={styles.growing}>
       <TextField
         label={t("actions.form.title")}
         placeholder={t("actions.form.titlePlaceholder")}
@@ -91,11 +91,13 @@ export function DetailsCard({ form }: { readonly form: ActionForm }): ReactEleme
         value={values.description}
         onChangeText={(description) => changeValues({ description })}
         error={describeField(fieldFailures, "description")}
+        style={styles.growing}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
   field: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Action } from "@/domain/action";
-import type { WindowTotals } from "@/domain/effectiveness";
 import { FailureState } from "@/features/failures/failure-state";
 import { useFormat } from "@/i18n/use-format";
 import { readActionEffect } from "@/store/action-reads";
@@ -19,11 +18,10 @@ import { Skeleton, SkeletonGroup } from "@/ui/skeleton";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 
-import { formatLossRate } from "./action-effect";
-import { buildEffectChartScene } from "./effect-chart-scene";
+import { buildEffectChartScene, EFFECT_CHART_HEIGHT } from "./effect-chart-scene";
 import { getEffectDisplay } from "./effect-display";
+import { RateFigure } from "./rate-figure";
 
-const CHART_HEIGHT = 188;
 // Below this width the change takes the whole line and the two rates wrap.
 const MIN_CHANGE_WIDTH = 200;
 
@@ -54,7 +52,7 @@ export function EffectCard({ action, onReopen }: EffectCardProps): ReactElement 
       <Card title={title}>
         <SkeletonGroup>
           <Skeleton width="30%" height={typography.display.lineHeight} />
-          <Skeleton height={CHART_HEIGHT} />
+          <Skeleton height={EFFECT_CHART_HEIGHT} />
         </SkeletonGroup>
       </Card>
     );
@@ -64,7 +62,8 @@ export function EffectCard({ action, onReopen }: EffectCardProps): ReactElement 
   const display = getEffectDisplay(action, windows, nowMs, { t, format });
   const { isProvisional, startedDayCount, badge, notice } = display;
   const resultColor = action.status === "done" ? colors.info.fill : colors[badge.tone].fill;
-  const chartOptions = { windows, startedDayCount, resultColor, colors, t, format };
+  const markerLabel = t("actions.chart.done", { date: format.formatDayMonth(windows.doneAt) });
+  const chartOptions = { windows, markerLabel, startedDayCount, resultColor, colors, t, format };
   const reopenButton = { label: t("actions.reopening.button"), onPress: onReopen };
   return (
     <Card title={title} trailing={<Badge {...badge} />}>
@@ -80,8 +79,8 @@ export function EffectCard({ action, onReopen }: EffectCardProps): ReactElement 
           </Text>
         </Column>
         <Row isWrapping style={styles.rates}>
-          <WindowFigure label={t("actions.effect.before")} totals={display.baselineTotals} />
-          <WindowFigure
+          <RateFigure label={t("actions.effect.before")} totals={display.baselineTotals} />
+          <RateFigure
             label={t(isProvisional ? "actions.effect.soFar" : "actions.effect.after")}
             totals={display.resultTotals}
           />
@@ -89,42 +88,13 @@ export function EffectCard({ action, onReopen }: EffectCardProps): ReactElement 
       </Row>
       <Chart
         label={t("actions.chart.label")}
-        minHeight={CHART_HEIGHT}
+        minHeight={EFFECT_CHART_HEIGHT}
         buildScene={(size) => buildEffectChartScene(size, chartOptions)}
       />
       {notice && (
         <Notice {...notice} action={action.status === "ineffective" ? reopenButton : undefined} />
       )}
     </Card>
-  );
-}
-
-interface WindowFigureProps {
-  readonly label: string;
-  readonly totals: WindowTotals;
-}
-
-function WindowFigure({ label, totals }: WindowFigureProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const rateText = formatLossRate(totals, { t, format });
-  // Rounded down, so that 7.99 h does not read as the required 8 h.
-  const capturedHours = Math.floor(totals.plannedMin / 6) / 10;
-  const hoursText = t("actions.effect.capturedHours", {
-    hours: format.formatNumber(capturedHours),
-  });
-  return (
-    <Column accessible aria-label={[label, rateText, hoursText].join(", ")}>
-      <Text variant="small" tone="secondary">
-        {label}
-      </Text>
-      <Text variant="title" isTabular>
-        {rateText}
-      </Text>
-      <Text variant="caption" tone="secondary">
-        {hoursText}
-      </Text>
-    </Column>
   );
 }
 

@@ -21,6 +21,8 @@ import { createValueScale, getBand, listRoundTicks, type ValueScale } from "@/ui
 
 import { formatLossRate, type TextContext } from "./action-effect";
 
+export const EFFECT_CHART_HEIGHT = 188;
+
 const COLUMN_COUNT = 2 * WINDOW_DAY_COUNT;
 const TICK_COUNT = 3;
 const TOP_MARGIN = CHART_LINE_HEIGHT + spacing.sm;
@@ -30,6 +32,10 @@ interface EffectChartOptions extends TextContext {
   /** The days of the result window that have started. The others are shaded. */
   readonly startedDayCount: number;
   readonly resultColor: string;
+  /** Names the line between the two windows. */
+  readonly markerLabel: string;
+  /** Drawn as a dashed line across the result window. */
+  readonly goalLossPerHour?: number;
   readonly colors: Colors;
 }
 
@@ -52,7 +58,21 @@ function buildAverageLines(plot: Box, scale: ValueScale, options: EffectChartOpt
   });
 }
 
-function buildTimeAxis(plot: Box, { windows, colors, t, format }: EffectChartOptions): Shape[] {
+function buildGoalLine(plot: Box, scale: ValueScale, options: EffectChartOptions): Shape[] {
+  const { goalLossPerHour, colors, t } = options;
+  if (goalLossPerHour === undefined) return [];
+  const resultBox = getColumnsBox(plot, WINDOW_DAY_COUNT, WINDOW_DAY_COUNT);
+  const label = t("actions.baseline.goal");
+  return buildReferenceLine({
+    plot: resultBox,
+    y: scale(goalLossPerHour),
+    colors,
+    label,
+    anchor: "start",
+  });
+}
+
+function buildTimeAxis(plot: Box, { markerLabel, colors, t }: EffectChartOptions): Shape[] {
   const centerX = plot.x + plot.width / 2;
   const bottomY = plot.y + plot.height;
   const dayCount = WINDOW_DAY_COUNT;
@@ -63,7 +83,7 @@ function buildTimeAxis(plot: Box, { windows, colors, t, format }: EffectChartOpt
     { ...label, text: t("actions.chart.end", { dayCount }), x: plot.x + plot.width, anchor: "end" },
     {
       kind: "text",
-      text: t("actions.chart.done", { date: format.formatDayMonth(windows.doneAt) }),
+      text: markerLabel,
       x: centerX,
       y: CHART_FONT_SIZE,
       anchor: "middle",
@@ -120,6 +140,7 @@ export function buildEffectChartScene(size: Size, options: EffectChartOptions): 
     ...buildValueAxis({ plot, scale, ticks, colors }),
     ...bars,
     ...buildAverageLines(plot, scale, options),
+    ...buildGoalLine(plot, scale, options),
     ...buildTimeAxis(plot, options),
   ];
   return { shapes, targets };

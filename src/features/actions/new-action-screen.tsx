@@ -11,6 +11,7 @@ import { useDiscardGuard } from "@/ui/use-discard-guard";
 
 import { ActionFormScreen } from "./action-form-screen";
 import { type ActionDraft, createFormValues, isDraftDirty } from "./action-form-values";
+import { BaselineCard } from "./baseline-card";
 import { DetailsCard } from "./details-card";
 import { NoMachineState } from "./no-machine-state";
 import { StatusCard } from "./status-card";
@@ -40,6 +41,7 @@ export function NewActionScreen({ machineId, reasonId }: NewActionScreenProps): 
     onDraftChange: setDraft,
     onSaved: () => leave(navigateBack),
   });
+  const { values } = form;
 
   if (machines.length === 0) {
     return (
@@ -51,9 +53,15 @@ export function NewActionScreen({ machineId, reasonId }: NewActionScreenProps): 
   return (
     <ActionFormScreen title={t("actions.newAction")} leading="close" form={form}>
       <TwoPane
-        startRatio={0.58}
         start={<DetailsCard form={form} />}
-        end={<StatusCard form={form} />}
+        end={
+          <>
+            <StatusCard form={form} />
+            {values.reasonId !== "" && values.status !== "done" && (
+              <BaselineCard machineId={values.machineId} reasonId={values.reasonId} />
+            )}
+          </>
+        }
       />
     </ActionFormScreen>
   );

@@ -106,6 +106,16 @@ export const actionsTexts: Translation<typeof english> = {
         "Nötig sind mindestens {{reduction}} Rückgang. Öffnen Sie die Maßnahme für einen neuen Versuch.",
     },
   },
+  baseline: {
+    title: "Der Verlust heute",
+    lastDays: "Letzte {{dayCount}} Tage",
+    goal: "Ziel",
+    reduction: "{{reduction}} weniger",
+    noData:
+      "In den letzten {{dayCount}} Tagen wurde nichts erfasst, daher fehlt noch der Ausgangswert.",
+    noLosses:
+      "Dieser Grund hatte in den letzten {{dayCount}} Tagen keine Verluste, ein Rückgang wäre also nicht messbar.",
+  },
   chart: {
     start: "{{dayCount}} Tage vorher",
     end: "{{dayCount}} Tage danach",

@@ -102,6 +102,16 @@ export const actionsTexts = {
         "It takes a drop of at least {{reduction}}. Reopen the action to try something else.",
     },
   },
+  baseline: {
+    title: "The loss today",
+    lastDays: "Last {{dayCount}} days",
+    goal: "Goal",
+    reduction: "{{reduction}} less",
+    noData:
+      "Nothing was captured in the last {{dayCount}} days, so there is no starting point yet.",
+    noLosses:
+      "This reason had no losses in the last {{dayCount}} days, so no drop could be measured.",
+  },
   chart: {
     start: "{{dayCount}} days before",
     end: "{{dayCount}} days after",

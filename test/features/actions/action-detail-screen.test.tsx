@@ -2,6 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
   ACTION_URL,
+  BASELINE_DAY,
+  captureJamHours,
   createAction,
   DONE_AT,
   finishMeasurement,
@@ -75,6 +77,17 @@ describe("the effectiveness panel", () => {
     expect(screen.getByRole("radio", { name: "In progress" })).toBeChecked();
     expect(screen.getByText("−17% (6.0 min/h before, 5.0 min/h after)")).toBeOnTheScreen();
   });
+});
+
+test("an open action shows the present loss and the rate that would verify it", async () => {
+  const { store, services } = await startStoreWithMachine({ now: DONE_AT });
+  await captureJamHours(store, BASELINE_DAY, 6);
+  await createAction(store);
+
+  await renderApp({ services, url: ACTION_URL });
+
+  expect(await screen.findByLabelText("Last 14 days, 6.0 min/h, 8 h captured")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Goal, 4.8 min/h, 20% less")).toBeOnTheScreen();
 });
 
 describe("the form", () => {

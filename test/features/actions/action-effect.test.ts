@@ -10,6 +10,7 @@ const DAY_7_MS = Date.parse("2027-01-17T16:00:00+01:00");
 test.each([
   [60, 40, 600, "−33% (6.0 min/h before, 4.0 min/h after)"],
   [40, 60, 600, "+50% (4.0 min/h before, 6.0 min/h after)"],
+  [14, 9, 6000, "−36% (0.14 min/h before, 0.09 min/h after)"],
   [0, 10, 600, "0.0 min/h before, 1.0 min/h after"],
   [0, 0, 600, "No losses before"],
   [60, 40, 420, "Not enough data yet"],
