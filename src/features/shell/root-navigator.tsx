@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 
 import { BreakdownDraftRecovery } from "@/features/breakdowns/breakdown-draft-recovery";
+import { DueBanner } from "@/features/capture/due-banner";
 import { PinLockout } from "@/features/pin/pin-lockout";
 import { useDeviceSettings } from "@/features/settings/use-device-settings";
 import { useAppState } from "@/store/store-hooks";
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
         />
       )}
       {status === "ready" && <BreakdownDraftRecovery />}
+      {status === "ready" && <DueBanner />}
       {status !== "loading" && <PinLockout />}
     </>
   );

@@ -10,7 +10,7 @@ import { Logo } from "@/ui/logo";
 import { TabItem } from "./tab-item";
 import { tabs } from "./tabs";
 
-const RAIL_WIDTH = 96;
+export const RAIL_WIDTH = 96;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();

@@ -1,4 +1,95 @@
 import type { captureTexts as english } from "../en/capture";
 import type { Translation } from "../translation";
 
-export const captureTexts: Translation<typeof english> = {};
+export const captureTexts: Translation<typeof english> = {
+  title: "Erfassen",
+  planned: "{{minutes}} Planzeit",
+  summerTime: "Sommerzeit",
+  winterTime: "Winterzeit",
+  saveAndNext: "Speichern und weiter ({{remaining}})",
+  saved: "{{interval}} gespeichert · OEE {{oee}}",
+  savedPlannedOff: "{{interval}} ohne Produktion gespeichert",
+  early:
+    "Dieses Intervall läuft bis {{time}}. Es zählt mit allen {{minutes}}, auch wenn Sie früher speichern.",
+  timeSplit: "Zeitanteile: {{parts}}",
+  section: "Teil des Formulars",
+  pieces: {
+    title: "Stückzahl",
+    empty: "leer",
+    possible: "{{pieces}} möglich",
+    scrapTime: "{{minutes}} Laufzeit",
+    confirmTitle: "Stimmt diese Stückzahl?",
+    confirmMessage: "{{limit}} Sie haben {{pieces}} eingegeben.",
+    confirm: "Trotzdem speichern",
+    correct: "Korrigieren",
+  },
+  product: {
+    label: "Produkt",
+    none: "Ohne Produkt",
+    option: "{{name}} · {{seconds}} s",
+  },
+  losses: {
+    title: "Verlustminuten",
+    tab: "Verluste",
+    tabUnexplained: "{{minutes}} ohne Grund",
+    tabTotal: "Verluste · {{minutes}}",
+    explained: "{{explained}} von {{total}} erklärt",
+    unexplained: "{{minutes}} ohne Grund",
+    allExplained: "Alles erklärt",
+    assign: "{{minutes}} zu {{reason}} hinzufügen",
+    fromBreakdown: "{{minutes}} aus Störung",
+    inactive: "Nicht mehr in Gebrauch",
+    minutes: "Minuten",
+    breakdown: "Störung um {{time}}",
+    ongoingBreakdown: "Steht seit {{time}}",
+  },
+  note: {
+    title: "Notiz",
+    add: "Notiz für die nächste Schicht",
+  },
+  plannedOff: {
+    title: "Dieses Intervall zählt nicht",
+    message: "Es geht nicht in die OEE ein und enthält weder Stückzahlen noch Verluste.",
+  },
+  blocked: {
+    setupTitle: "Es fehlen noch Angaben",
+    openSetup: "Maschine bearbeiten",
+    notStartedTitle: "Zu früh zum Erfassen",
+    stoppedTitle: "Steht noch",
+    openBreakdown: "Störung öffnen",
+  },
+  menu: {
+    title: "Intervall ändern",
+    split: "Beim Produktwechsel teilen",
+    splitHint: "Zwei Abschnitte mit eigenem Produkt und eigener Stückzahl",
+    undoSplit: "Teilung aufheben",
+    undoSplitHint: "Beide Abschnitte wieder verbinden",
+    merge: "Fällige Intervalle zusammenfassen",
+    mergeHint: "Mehrere Intervalle mit einer Stückzahl erfassen",
+    mergeUnavailable: "Nur mit einem fälligen Intervall direkt davor oder danach",
+    clear: "Eintrag leeren",
+    clearHint: "Danach lässt sich das Intervall neu erfassen oder teilen",
+    clearFirst: "Leeren Sie zuerst den Eintrag",
+  },
+  split: {
+    time: "Wechsel um",
+    confirm: "Teilen",
+    done: "Intervall geteilt",
+    undone: "Teilung aufgehoben",
+  },
+  merge: {
+    hint: "Wählen Sie die Intervalle, für die Ihre Stückzahl gilt.",
+    confirm: "Zusammenfassen",
+    result: "{{interval}} · {{minutes}} Planzeit",
+    done: "Intervalle zusammengefasst",
+  },
+  clear: {
+    title: "Diesen Eintrag leeren?",
+    message: "Stückzahlen, Verlustminuten und Notiz werden entfernt. Störungen bleiben erhalten.",
+    done: "Eintrag geleert",
+  },
+  banner: {
+    title_one: "Bitte erfassen",
+    title_other: "{{count}} Intervalle sind fällig",
+  },
+};

@@ -1,0 +1,91 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useFormat } from "@/i18n/use-format";
+import type { TextTone } from "@/theme/colors";
+import { useTheme } from "@/theme/theme-provider";
+import { radii, spacing, typography } from "@/theme/tokens";
+import { Row } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { Touchable } from "@/ui/touchable";
+
+/** A longer text does not fit half a phone's width at the figure size. */
+const MAX_FIGURE_LENGTH = 5;
+
+interface NumberDisplayProps {
+  readonly label: string;
+  readonly value: number | undefined;
+  /** Shown muted while `value` is undefined. */
+  readonly placeholder?: string;
+  readonly caption?: string;
+  readonly captionTone?: TextTone;
+  readonly error?: string;
+  readonly isActive: boolean;
+  readonly onPress: () => void;
+}
+
+/** A field that the built-in keypad fills, so the system keyboard never opens. */
+export function NumberDisplay(props: NumberDisplayProps): ReactElement {
+  const { label, value, placeholder, caption, captionTone = "secondary", error, isActive } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatInteger } = useFormat();
+  const text = value === undefined ? placeholder : formatInteger(value);
+  const restingColor = isActive ? colors.primary : colors.controlBorder;
+  const borderColor = error === undefined ? restingColor : colors.danger.fill;
+  return (
+    <Touchable
+      label={`${label}, ${text ?? t("capture.pieces.empty")}`}
+      accessibilityHint={error ?? caption}
+      aria-selected={isActive}
+      feedback="fade"
+      onPress={props.onPress}
+      style={[
+        styles.field,
+        isActive && styles.activeField,
+        { borderColor, backgroundColor: colors.surface },
+      ]}
+    >
+      <Text variant="small" tone="secondary">
+        {label}
+      </Text>
+      <Row gap="xxs" style={styles.value}>
+        {text !== undefined && (
+          <Text
+            variant={text.length > MAX_FIGURE_LENGTH ? "title" : "figure"}
+            tone={value === undefined ? "secondary" : "primary"}
+            isTabular
+            numberOfLines={1}
+          >
+            {text}
+          </Text>
+        )}
+        {isActive && <View style={[styles.caret, { backgroundColor: colors.info.fill }]} />}
+      </Row>
+      {error === undefined ? (
+        <Text variant="caption" tone={captionTone}>
+          {caption}
+        </Text>
+      ) : (
+        <Text role="alert" variant="caption" tone="danger">
+          {error}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Padding and border add up to the same size in both states, so the digits do not move.
+  field: {
+    flex: 1,
+    paddingHorizontal: spacing.md + 1,
+    paddingVertical: spacing.sm + 1,
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
+  activeField: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderWidth: 2 },
+  value: { minHeight: typography.figure.lineHeight },
+  caret: { width: spacing.xxs, height: spacing.xxl },
+});

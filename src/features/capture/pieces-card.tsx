@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { CaptureContext } from "@/domain/capture";
+import { useLayout } from "@/theme/use-layout";
+import { Card } from "@/ui/card";
+import { Column, Row } from "@/ui/stack";
+
+import { DraftKeypad } from "./draft-keypad";
+import { PieceFields, type PieceFieldsProps } from "./piece-fields";
+import { ProductSelect } from "./product-select";
+
+interface PiecesCardProps extends PieceFieldsProps {
+  readonly captureContext: CaptureContext;
+}
+
+export function PiecesCard(props: PiecesCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { hasTwoPanes } = useLayout();
+  const keypad = <DraftKeypad target={props.state.target} dispatch={props.dispatch} />;
+  return (
+    <Card
+      title={t("capture.pieces.title")}
+      trailing={<ProductSelect {...props} variant="card" />}
+      style={hasTwoPanes && styles.growing}
+    >
+      {hasTwoPanes ? (
+        <>
+          <PieceFields {...props} />
+          {keypad}
+        </>
+      ) : (
+        <Row gap="lg" align="stretch">
+          <PieceFields {...props} isStacked />
+          <Column flex={2}>{keypad}</Column>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ growing: { flexGrow: 1 } });
