@@ -17,8 +17,11 @@ export function parseDecimal(text: string): Result<number> {
   return createSuccess(Number(trimmedText.replace(",", ".")));
 }
 
+/** Zero-width space and word joiner, which pasted text can contain and `\s` does not match. */
+const INVISIBLE_CHARACTERS = /[\u200b\u2060]/g;
+
 export function normalizeName(name: string): string {
-  return name.normalize("NFC").replace(/\s+/g, " ").trim();
+  return name.normalize("NFC").replace(INVISIBLE_CHARACTERS, "").replace(/\s+/g, " ").trim();
 }
 
 /** Two names are the same if their keys are equal. */

@@ -1,5 +1,6 @@
 import { hasIndexedMonth } from "@/domain/day-index";
 import type { DayRecord } from "@/domain/day-record";
+import { getPeriod } from "@/domain/period";
 import { getPeriodKey, type PeriodKeyKind } from "@/domain/storage-keys";
 import { mergeIntoMonthRows, summarizeDay } from "@/domain/summary";
 
@@ -40,7 +41,7 @@ function stageBreakdownLog(
 }
 
 export async function rebuildMonth(repository: Repository, target: MachineMonth): Promise<void> {
-  const range = { firstDay: `${target.month}-01`, lastDay: `${target.month}-31` };
+  const range = getPeriod("month", `${target.month}-01`);
   const { records, unreadableDays } = await readDayRange(repository, target.machineId, range);
   const breakdowns = records.flatMap((record) => record.breakdowns);
   stageSummary(repository, target, { rows: records.flatMap(summarizeDay), unreadableDays });

@@ -12,11 +12,11 @@ import {
   validateCaptureTime,
 } from "@/domain/capture";
 import { groupBy } from "@/domain/collection";
+import { findIndexedDayAfter } from "@/domain/day-index";
 import type { DayRecord, Interval } from "@/domain/day-record";
 import { createFailure, type Result, SUCCESS } from "@/domain/failure";
 import type { Machine } from "@/domain/machine";
-import { addDays } from "@/domain/time";
-import { readDays } from "@/storage/day-records";
+import { readDayIndex, readDays } from "@/storage/day-records";
 
 import { stageCapturedDays } from "./action-measurement";
 import type { AppStore, StoreContext } from "./app-store";
@@ -39,9 +39,13 @@ async function updateCurrentProduct(
   if (captured.status !== "captured" || captured.productId === machine.currentProductId) return;
   const isCaptured = ({ status }: Interval): boolean => status === "captured";
   if (record.intervals.findLast(isCaptured)?.id !== captured.id) return;
-  const laterDays = [1, 2, 3].map((dayCount) => addDays(record.productionDay, dayCount));
-  const { records } = await readDays(repository, machine.id, laterDays);
-  if (records.some(({ intervals }) => intervals.some(isCaptured))) return;
+  const index = await readDayIndex(repository, machine.id);
+  let laterDay = findIndexedDayAfter(index, record.productionDay);
+  while (laterDay !== undefined) {
+    const { records } = await readDays(repository, machine.id, [laterDay]);
+    if (records.some(({ intervals }) => intervals.some(isCaptured))) return;
+    laterDay = findIndexedDayAfter(index, laterDay);
+  }
   await updateMachine(repository, machine.id, { currentProductId: captured.productId });
 }
 

@@ -21,6 +21,11 @@ interface PlanOptions {
   readonly afterMs?: number;
 }
 
+/** `day` and the days whose intervals can overlap one of its own. */
+export function listNearDays(day: string): string[] {
+  return listDays(addDays(day, -NEIGHBOUR_DAY_COUNT), addDays(day, NEIGHBOUR_DAY_COUNT));
+}
+
 /** Gives `intervals` of `record` the minutes of the breakdowns that overlap them, and no others. */
 export async function reallocateIntervals(
   { repository, nowMs }: StoreContext,
@@ -50,11 +55,7 @@ export async function planDays(
   let plannedRanges: TimeRange[] = [];
 
   for (const day of days) {
-    const nearDays = listDays(
-      addDays(day, -NEIGHBOUR_DAY_COUNT),
-      addDays(day, NEIGHBOUR_DAY_COUNT),
-    );
-    const { records, unreadableDays } = await readDays(repository, machine.id, nearDays);
+    const { records, unreadableDays } = await readDays(repository, machine.id, listNearDays(day));
     if (unreadableDays.includes(day)) continue;
     const record =
       records.find(({ productionDay }) => productionDay === day) ??

@@ -100,7 +100,8 @@ export function addExtraShift(store: AppStore, input: ExtraShift): Promise<Resul
 
 /** Removes the shift's intervals, except the captured ones. */
 export function removeExtraShift(store: AppStore, extraShiftId: string): Promise<Result> {
-  return runCommand(store, async ({ repository }) => {
+  return runCommand(store, async (context) => {
+    const { repository } = context;
     const { extraShifts } = await repository.calendar.read();
     const extraShift = extraShifts.find(({ id }) => id === extraShiftId);
     if (extraShift === undefined) return createFailure({ code: "notFound" });
@@ -118,6 +119,8 @@ export function removeExtraShift(store: AppStore, extraShiftId: string): Promise
         ),
       );
       await stageDays(repository, machine.id, reducedRecords);
+      // Removing a running night shift ends its production day.
+      await syncSchedule(context, machine);
     }
     return SUCCESS;
   });

@@ -1,12 +1,16 @@
 import { resetIntervalLosses } from "@/domain/breakdown-split";
+import { applyClosures, EMPTY_CALENDAR } from "@/domain/calendar";
 import { insertIntervals } from "@/domain/day-plan";
 import { clearInterval, type DayRecord, type Interval, removeIntervals } from "@/domain/day-record";
 import { createFailure, createSuccess, type Result } from "@/domain/failure";
 import { divideInterval, findUndoableSplit, joinIntervals } from "@/domain/interval-structure";
+import { getOverlapMin, toTimeRange } from "@/domain/time-range";
+import { readDays } from "@/storage/day-records";
 
 import { stageCapturedDays } from "./action-measurement";
-import type { AppStore } from "./app-store";
+import type { AppStore, StoreContext } from "./app-store";
 import { findInterval, type IntervalReference, readDaySource } from "./capture-reads";
+import { listNearDays } from "./day-planning";
 import { runCommand } from "./run-command";
 
 type DayReference = Omit<IntervalReference, "id">;
@@ -20,11 +24,11 @@ interface Replacement {
 function replaceIntervals(
   store: AppStore,
   { machineId, productionDay }: DayReference,
-  getReplacement: (record: DayRecord) => Result<Replacement>,
+  getReplacement: (record: DayRecord, context: StoreContext) => Promise<Result<Replacement>>,
 ): Promise<Result<readonly Interval[]>> {
   return runCommand(store, async (context) => {
     const { record, dayContext } = await readDaySource(context, machineId, productionDay);
-    const replacement = getReplacement(record);
+    const replacement = await getReplacement(record, context);
     if (!replacement.ok) return replacement;
     const { removedIds, intervals } = replacement.value;
     const remainder = removeIntervals(record, ({ id }) => removedIds.includes(id));
@@ -39,12 +43,24 @@ function replaceIntervals(
   });
 }
 
-function getJoinReplacement(
+async function planJoin(
+  { repository }: StoreContext,
   record: DayRecord,
   intervalIds: readonly string[],
-): Result<Replacement> {
+): Promise<Result<Replacement>> {
   const joined = joinIntervals(record, intervalIds);
-  return joined.ok ? createSuccess({ removedIds: intervalIds, intervals: [joined.value] }) : joined;
+  if (!joined.ok) return joined;
+  // After a change of shifts or time zone, a gap can hold an interval of another production day.
+  const otherDays = listNearDays(record.productionDay).filter(
+    (day) => day !== record.productionDay,
+  );
+  const { records } = await readDays(repository, record.machineId, otherDays);
+  const joinedRange = toTimeRange(joined.value);
+  const isGapOccupied = records
+    .flatMap(({ intervals }) => intervals)
+    .some((interval) => getOverlapMin(joinedRange, toTimeRange(interval)) > 0);
+  if (isGapOccupied) return createFailure({ code: "intervalsNotConsecutive" });
+  return createSuccess({ removedIds: intervalIds, intervals: [joined.value] });
 }
 
 export function splitInterval(
@@ -52,7 +68,7 @@ export function splitInterval(
   reference: IntervalReference,
   splitAtMs: number,
 ): Promise<Result<readonly Interval[]>> {
-  return replaceIntervals(store, reference, (record) => {
+  return replaceIntervals(store, reference, async (record) => {
     const parts = divideInterval(findInterval(record, reference.id), splitAtMs);
     return parts.ok ? createSuccess({ removedIds: [reference.id], intervals: parts.value }) : parts;
   });
@@ -63,10 +79,10 @@ export function undoSplit(
   store: AppStore,
   reference: IntervalReference,
 ): Promise<Result<readonly Interval[]>> {
-  return replaceIntervals(store, reference, (record) => {
+  return replaceIntervals(store, reference, async (record, context) => {
     const partIds = findUndoableSplit(record, findInterval(record, reference.id).id);
     if (partIds === undefined) return createFailure({ code: "intervalHasEntry" });
-    return getJoinReplacement(record, partIds);
+    return planJoin(context, record, partIds);
   });
 }
 
@@ -75,16 +91,22 @@ export function mergeIntervals(
   day: DayReference,
   intervalIds: readonly string[],
 ): Promise<Result<readonly Interval[]>> {
-  return replaceIntervals(store, day, (record) => getJoinReplacement(record, intervalIds));
+  return replaceIntervals(store, day, (record, context) => planJoin(context, record, intervalIds));
 }
 
-/** Discards the entry of a captured or planned-off interval, which becomes uncaptured again. */
+/**
+ * Discards a user's entry, after which the interval follows the calendar again. An interval that a
+ * closure switched off becomes uncaptured.
+ */
 export function clearIntervalEntry(
   store: AppStore,
   reference: IntervalReference,
 ): Promise<Result<readonly Interval[]>> {
-  return replaceIntervals(store, reference, (record) => {
-    const interval = clearInterval(findInterval(record, reference.id));
+  return replaceIntervals(store, reference, async (record, { repository }) => {
+    const stored = findInterval(record, reference.id);
+    const calendar = (await repository.calendar.readIfReadable()) ?? EMPTY_CALENDAR;
+    const cleared = clearInterval(stored);
+    const interval = stored.closureId === undefined ? applyClosures(cleared, calendar) : cleared;
     return createSuccess({ removedIds: [interval.id], intervals: [interval] });
   });
 }

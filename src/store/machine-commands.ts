@@ -41,10 +41,16 @@ async function stageSetup(
   );
   if (failure !== undefined) return createFailure(failure);
 
-  const { shifts, reasons, ...fields } = setup;
-  const machineId = setup.id;
-  const name = normalizeName(setup.name);
-  const machine = { ...base, ...fields, name, description: setup.description.trim() };
+  const { id: machineId, idealCycleSec, intervalMin, targetOeePct, shifts, reasons } = setup;
+  const machine = {
+    ...base,
+    id: machineId,
+    name: normalizeName(setup.name),
+    description: setup.description.trim(),
+    idealCycleSec,
+    intervalMin,
+    targetOeePct,
+  };
   await repository.machines.update((machines) => upsertById(machines, machine));
   await repository.shifts.update((allShifts) => [
     ...omitMachine(allShifts, machineId),
