@@ -1,5 +1,6 @@
 import { isBeingMeasured } from "@/domain/action";
 import { ALL_DAYS, listIndexedMonths } from "@/domain/day-index";
+import type { Product } from "@/domain/machine";
 import { readDayIndex } from "@/storage/day-records";
 import { readMonthRows } from "@/storage/month-values";
 
@@ -30,4 +31,19 @@ export async function readSetupUsage(
       ({ productId, totals }) => productId === undefined && totals.capturedCount > 0,
     ),
   };
+}
+
+export interface ProductCatalog {
+  readonly products: readonly Product[];
+  /** The products that an interval was captured with. */
+  readonly usedProductIds: ReadonlySet<string>;
+}
+
+export async function readProductCatalog(
+  { repository }: StoreContext,
+  machineId: string,
+): Promise<ProductCatalog> {
+  const products = await repository.getProducts(machineId).read();
+  const { productIds } = await readMachineUsage(repository, machineId);
+  return { products, usedProductIds: productIds };
 }

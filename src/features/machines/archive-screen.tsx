@@ -1,10 +1,9 @@
 import Archive02Icon from "@hugeicons/core-free-icons/Archive02Icon";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Failure } from "@/domain/failure";
 import type { Machine } from "@/domain/machine";
-import { useFailureText } from "@/features/failures/use-failure-text";
+import { useCommandFeedback } from "@/features/setup/use-command-feedback";
 import { useFormat } from "@/i18n/use-format";
 import { unarchiveMachine } from "@/store/machine-commands";
 import { useAppState, useAppStore } from "@/store/store-hooks";
@@ -17,25 +16,17 @@ import { Screen } from "@/ui/screen";
 import { navigateBack } from "@/ui/screen-header";
 import { ScrollPane } from "@/ui/scroll-pane";
 import { Text } from "@/ui/text";
-import { useToast } from "@/ui/toast";
-import { useHaptic } from "@/ui/use-haptic";
 import { useSubmit } from "@/ui/use-submit";
 
 export function ArchiveScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { describeFailure } = useFailureText();
+  const { failureMessage, reportResult } = useCommandFeedback();
   const store = useAppStore();
-  const showToast = useToast();
-  const playHaptic = useHaptic();
   const machines = useAppState((state) => state.machines).filter(({ archived }) => archived);
-  const [failure, setFailure] = useState<Failure>();
 
   const restoration = useSubmit(async ({ id, name }: Machine) => {
-    const result = await unarchiveMachine(store, id);
-    setFailure(result.ok ? undefined : result.failure);
-    if (result.ok) showToast(t("machines.archive.restored", { name }));
-    else playHaptic("error");
+    reportResult(await unarchiveMachine(store, id), t("machines.archive.restored", { name }));
   });
 
   return (
@@ -46,7 +37,7 @@ export function ArchiveScreen(): ReactElement {
       body="fixed"
       isNarrow
     >
-      {failure && <Notice tone="danger" message={describeFailure(failure)} />}
+      {failureMessage !== undefined && <Notice tone="danger" message={failureMessage} />}
       {machines.length === 0 ? (
         <EmptyState
           icon={Archive02Icon}

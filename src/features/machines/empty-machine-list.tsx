@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
+import { Column } from "@/ui/stack";
 
 interface EmptyMachineListProps {
   readonly hasArchivedMachines: boolean;
@@ -21,26 +22,28 @@ export function EmptyMachineList({ hasArchivedMachines }: EmptyMachineListProps)
       title={t(`machines.${textGroup}.title`)}
       message={t(`machines.${textGroup}.message`)}
     >
-      <Button
-        variant="filled"
-        size="large"
-        icon={Add01Icon}
-        label={t("machines.add")}
-        onPress={() => router.push("/machines/new")}
-      />
-      {hasArchivedMachines ? (
+      <Column gap="sm">
         <Button
+          variant="filled"
           size="large"
-          label={t("machines.archive.title")}
-          onPress={() => router.push("/archive")}
+          icon={Add01Icon}
+          label={t("machines.add")}
+          onPress={() => router.push("/machines/new")}
         />
-      ) : (
-        <Button
-          size="large"
-          label={t("machines.empty.restore")}
-          onPress={() => router.push("/settings/restore")}
-        />
-      )}
+        {hasArchivedMachines ? (
+          <Button
+            size="large"
+            label={t("machines.archive.title")}
+            onPress={() => router.push("/archive")}
+          />
+        ) : (
+          <Button
+            size="large"
+            label={t("machines.empty.restore")}
+            onPress={() => router.push("/settings/restore")}
+          />
+        )}
+      </Column>
     </EmptyState>
   );
 }

@@ -7,11 +7,11 @@ import type { Failure } from "@/domain/failure";
 import { useFailureText } from "@/features/failures/use-failure-text";
 import type { Format } from "@/i18n/format";
 import { useFormat } from "@/i18n/use-format";
-import { SelectButton } from "@/ui/select-button";
 import { Column } from "@/ui/stack";
 import { TextField } from "@/ui/text-field";
 
-import { CYCLE_UNITS, type CycleInput, getPiecesPerHour, parseCycleInput } from "./cycle-input";
+import { type CycleInput, getPiecesPerHour, parseCycleInput } from "./cycle-input";
+import { CycleUnitButton } from "./cycle-unit-button";
 
 interface CycleFieldProps {
   readonly value: CycleInput;
@@ -36,11 +36,6 @@ export function CycleField({ value, onChange, failures, style }: CycleFieldProps
   const { describeField } = useFailureText();
   const hint = getCycleHint(value, t, format);
   const hasPiecesPerCycle = value.unit === "secondsPerCycle";
-  const unitOptions = CYCLE_UNITS.map((unit) => ({
-    value: unit,
-    label: t(`setup.cycle.unit.${unit}`),
-    description: t(`setup.cycle.example.${unit}`),
-  }));
   return (
     <Column gap="lg" style={style}>
       <TextField
@@ -51,13 +46,7 @@ export function CycleField({ value, onChange, failures, style }: CycleFieldProps
         hint={hasPiecesPerCycle ? undefined : hint}
         error={describeField(failures, "idealCycleSec")}
         trailing={
-          <SelectButton
-            variant="card"
-            label={t("setup.cycle.unitLabel")}
-            options={unitOptions}
-            value={value.unit}
-            onChange={(unit) => onChange({ ...value, unit })}
-          />
+          <CycleUnitButton value={value.unit} onChange={(unit) => onChange({ ...value, unit })} />
         }
       />
       {hasPiecesPerCycle && (

@@ -2,8 +2,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Machine } from "@/domain/machine";
+import type { MachineSetup } from "@/domain/machine-setup";
 import { NotFoundScreen } from "@/features/failures/not-found-screen";
 import { useFormat } from "@/i18n/use-format";
+import type { CorrectionOptions } from "@/store/cycle-correction";
 import { saveMachineSetup } from "@/store/machine-commands";
 import { readSetupUsage } from "@/store/setup-reads";
 import { useAppStore, useMachine } from "@/store/store-hooks";
@@ -11,6 +13,8 @@ import { useQuery } from "@/store/use-query";
 import { useLayout } from "@/theme/use-layout";
 import { useSubmit } from "@/ui/use-submit";
 
+import { CorrectionDialog } from "./correction-dialog";
+import { LinksCard } from "./links-card";
 import { MachineFieldsCard } from "./machine-fields-card";
 import { ReasonsCard } from "./reasons-card";
 import { RemovalCard } from "./removal-card";
@@ -34,34 +38,60 @@ function EditMachineForm({ machine }: { readonly machine: Machine }): ReactEleme
   const state = useSetupForm(initialForm);
   const usageQuery = useQuery(readSetupUsage, machine.id);
   const usage = usageQuery.status === "ready" ? usageQuery.value : undefined;
+  // The validated setup, while the user decides from when its cycle time applies.
+  const [pendingSetup, setPendingSetup] = useState<MachineSetup>();
+
+  async function saveSetup(setup: MachineSetup, options?: CorrectionOptions) {
+    const result = await saveMachineSetup(store, setup, options);
+    setPendingSetup(undefined);
+    state.handleResult(result, t("common.saved"));
+  }
 
   const { submit, isSubmitting } = useSubmit(async () => {
     const setup = state.validateForm();
     if (setup === undefined) return;
-    state.handleResult(await saveMachineSetup(store, setup), t("common.saved"));
+    const isCycleChanged = setup.idealCycleSec !== machine.idealCycleSec;
+    const mayHaveHistory = usage?.hasCaptureWithoutProduct ?? true;
+    if (isCycleChanged && mayHaveHistory) setPendingSetup(setup);
+    else await saveSetup(setup);
   });
 
   const removalCard = <RemovalCard machine={machine} state={state} />;
   return (
-    <SetupLayout
-      title={t("setup.editTitle")}
-      subtitle={machine.name}
-      errorMessage={state.errorMessage}
-      isSaving={isSubmitting}
-      onSave={submit}
-      start={
-        <>
-          <MachineFieldsCard state={state} />
-          <ShiftsCard state={state} hint={t("setup.shifts.changeHint")} />
-          {hasTwoPanes && removalCard}
-        </>
-      }
-      end={
-        <>
-          <ReasonsCard state={state} usage={usage} />
-          {!hasTwoPanes && removalCard}
-        </>
-      }
-    />
+    <>
+      <SetupLayout
+        title={t("setup.editTitle")}
+        subtitle={machine.name}
+        errorMessage={state.errorMessage}
+        isSaving={isSubmitting}
+        onSave={submit}
+        start={
+          <>
+            <MachineFieldsCard state={state} />
+            <ShiftsCard state={state} hint={t("setup.shifts.changeHint")} />
+            {hasTwoPanes && removalCard}
+          </>
+        }
+        end={
+          <>
+            <LinksCard machineId={machine.id} />
+            <ReasonsCard state={state} usage={usage} />
+            {!hasTwoPanes && removalCard}
+          </>
+        }
+      />
+      {pendingSetup && (
+        <CorrectionDialog
+          change={{
+            machineId: machine.id,
+            productId: undefined,
+            idealCycleSec: pendingSetup.idealCycleSec,
+          }}
+          previousCycleSec={machine.idealCycleSec}
+          onSave={(options) => saveSetup(pendingSetup, options)}
+          onClose={() => setPendingSetup(undefined)}
+        />
+      )}
+    </>
   );
 }

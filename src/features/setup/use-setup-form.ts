@@ -1,17 +1,14 @@
 import { router } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { removeById } from "@/domain/collection";
 import type { Failure, Result } from "@/domain/failure";
 import type { MachineSetup } from "@/domain/machine-setup";
-import { useFailureText } from "@/features/failures/use-failure-text";
 import { useAppState } from "@/store/store-hooks";
-import { useToast } from "@/ui/toast";
 import { useDiscardGuard } from "@/ui/use-discard-guard";
-import { useHaptic } from "@/ui/use-haptic";
 
 import { parseSetupForm, type SetupForm } from "./setup-form";
+import { useCommandFeedback } from "./use-command-feedback";
 import { useDraft } from "./use-draft";
 import { useValidation } from "./use-validation";
 
@@ -30,32 +27,22 @@ export interface SetupFormState {
 
 export function useSetupForm(initialForm: SetupForm): SetupFormState {
   const { t } = useTranslation();
-  const { describeFailure } = useFailureText();
-  const showToast = useToast();
-  const playHaptic = useHaptic();
+  const { failureMessage, clearFailure, reportResult } = useCommandFeedback();
   const machines = useAppState((state) => state.machines);
   const { draft: form, updateDraft: updateForm, isDirty } = useDraft(initialForm);
-  const [commandFailure, setCommandFailure] = useState<Failure>();
   const leave = useDiscardGuard(isDirty);
 
   const otherNames = removeById(machines, form.id).map(({ name }) => name);
   const parsedForm = parseSetupForm(form, otherNames);
   const { visibleFailures, checkValidity } = useValidation(parsedForm.ok ? [] : parsedForm.failure);
-  const commandMessage = commandFailure && describeFailure(commandFailure);
 
   function validateForm() {
-    setCommandFailure(undefined);
+    clearFailure();
     return checkValidity() && parsedForm.ok ? parsedForm.value : undefined;
   }
 
   function handleResult(result: Result, successMessage: string) {
-    if (!result.ok) {
-      setCommandFailure(result.failure);
-      playHaptic("error");
-      return;
-    }
-    showToast(successMessage);
-    leave(() => router.dismissTo("/"));
+    if (reportResult(result, successMessage)) leave(() => router.dismissTo("/"));
   }
 
   return {
@@ -63,7 +50,7 @@ export function useSetupForm(initialForm: SetupForm): SetupFormState {
     updateForm,
     isDirty,
     failures: visibleFailures,
-    errorMessage: commandMessage ?? (visibleFailures.length > 0 ? t("setup.notSaved") : undefined),
+    errorMessage: failureMessage ?? (visibleFailures.length > 0 ? t("setup.notSaved") : undefined),
     validateForm,
     handleResult,
   };

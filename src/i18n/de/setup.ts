@@ -99,7 +99,6 @@ export const setupTexts: Translation<typeof english> = {
     productsHint: "Optional, für verschiedene Taktzeiten",
     productCount_one: "{{count}} aktives Produkt",
     productCount_other: "{{count}} aktive Produkte",
-    calendarHint: "Feiertage und Sonderschichten",
   },
   archive: {
     action: "Maschine archivieren",

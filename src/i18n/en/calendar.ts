@@ -1,1 +1,41 @@
-export const calendarTexts = {} as const;
+export const calendarTexts = {
+  title: "Calendar",
+  subtitle: "Holidays and extra shifts",
+  previousMonth: "Previous month",
+  nextMonth: "Next month",
+  noProduction: "No production",
+  partlyOff: "Partly off",
+  extraShift: "Extra shift",
+  noShift: "No shift",
+  noShiftOnDay: "No shift is planned on this day.",
+  machineCount_one: "{{count}} machine",
+  machineCount_other: "{{count}} machines",
+  closedMachineCount: "{{closedCount}} off",
+  exceptions: "Exceptions",
+  noExceptions:
+    "None in this month. Select a day, then mark it as no production or add an extra shift.",
+  noMachinesTitle: "No machines yet",
+  noMachinesMessage: "Add a machine first. Its holidays and extra shifts then go here.",
+  progress: "Updating intervals",
+  closure: {
+    firstDay: "First day",
+    lastDay: "Last day",
+    wholeDay: "Whole day",
+    note: "Note",
+    notePlaceholder: "Optional, such as “Public holiday”",
+    hint: "This time counts in no OEE and needs no entry. Captured intervals stay as they are.",
+    saved: "Marked as no production planned",
+  },
+  extra: {
+    day: "Day",
+    saved: "Extra shift added",
+  },
+  undo: {
+    action: "Undo",
+    actionFor: "Undo {{title}}, {{days}}",
+    title: "Undo “{{title}}”?",
+    closureMessage: "Its intervals are planned again, and past ones become due.",
+    extraMessage: "Its intervals are removed, except those that are already captured.",
+    done: "Removed from the calendar",
+  },
+} as const;

@@ -96,7 +96,6 @@ export const setupTexts = {
     productsHint: "Optional, for different cycle times",
     productCount_one: "{{count}} active product",
     productCount_other: "{{count}} active products",
-    calendarHint: "Holidays and extra shifts",
   },
   archive: {
     action: "Archive machine",
