@@ -3,7 +3,14 @@ import type { Services } from "@/platform/services";
 import { seedDemoPlant } from "./demo/seed-demo-plant";
 import { seedDamagedPlant, seedExtremeMachine, seedLargestPlant } from "./demo/seed-edge-cases";
 import { seedPlantWithPin, seedUnreadablePin } from "./demo/seed-pin";
-import { denyPhotoAccess, rejectWrites, suspendExports, suspendReads } from "./stand-ins/faults";
+import { seedNewerVersion, seedUnreadableMachines } from "./demo/seed-start-failures";
+import {
+  stallExports,
+  denyPhotoAccess,
+  rejectWrites,
+  suspendExports,
+  suspendReads,
+} from "./stand-ins/faults";
 
 export interface Scenario {
   /** Runs once per installation, with working services. */
@@ -23,6 +30,9 @@ export const SCENARIOS = {
   pin: { seed: seedPlantWithPin },
   "damaged-pin": { seed: seedUnreadablePin },
   "slow-export": { seed: seedDemoPlant, overrideServices: suspendExports },
+  "unreadable-machines": { seed: seedUnreadableMachines },
+  "newer-version": { seed: seedNewerVersion },
+  "stalled-export": { seed: seedDamagedPlant, overrideServices: stallExports },
   "slow-storage": { overrideServices: suspendReads },
 } satisfies Record<string, Scenario>;
 

@@ -23,11 +23,13 @@ async function openDatabase(store: AppStore): Promise<void> {
   const { openStorage, clock } = store.services;
   store.database = undefined;
   const control = openControl(openStorage);
+  // The PIN also guards the restore that is offered if the database below does not open.
+  const pinState = await loadPinState(control, clock.getNowMs());
+  store.state.setState(pinState);
   const databaseName = await findActiveDatabaseName(control, openStorage);
   const repository = createRepository(openStorage(databaseName));
   await checkSchemaVersion(repository);
   const settings = (await repository.settings.readIfReadable()) ?? DEFAULT_SETTINGS;
-  const pinState = await loadPinState(control, clock.getNowMs());
   store.database = { databaseName, repository, control };
   store.state.setState(({ dataVersion }) => ({
     ...createInitialState(floorToMinute(clock.getNowMs())),

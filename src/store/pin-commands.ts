@@ -18,7 +18,7 @@ import {
 } from "@/storage/pin-values";
 
 import type { AppStore } from "./app-store";
-import { runTask } from "./run-command";
+import { runControlTask, runTask } from "./run-command";
 
 export type PinVerdict =
   | { readonly status: "correct" | "lockedOut" }
@@ -61,7 +61,7 @@ export function removePin(store: AppStore): Promise<Result> {
 
 /** Counts a wrong entry. During a lockout it neither compares nor counts. */
 export function verifyPin(store: AppStore, pin: string): Promise<Result<PinVerdict>> {
-  return runTask<PinVerdict>(store, async ({ control, services, nowMs }) => {
+  return runControlTask<PinVerdict>(store, async ({ control, services, nowMs }) => {
     const { pinAttempts } = store.state.getState();
     if (getRemainingLockoutMs(pinAttempts.lockoutEndMs, nowMs) > 0) {
       return createSuccess({ status: "lockedOut" });
@@ -84,7 +84,7 @@ export function verifyPin(store: AppStore, pin: string): Promise<Result<PinVerdi
 
 /** Removes the end time of an elapsed lockout, so that a clock set back cannot restart it. */
 export function endLockout(store: AppStore): Promise<Result> {
-  return runTask(store, async ({ control }) => {
+  return runControlTask(store, async ({ control }) => {
     await updateAttempts(store, control, NO_ATTEMPTS);
     return SUCCESS;
   });

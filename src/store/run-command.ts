@@ -1,5 +1,6 @@
 import { createFailure, createSuccess, type Result } from "@/domain/failure";
 import { parseKey } from "@/domain/storage-keys";
+import { openControl } from "@/storage/control";
 import { commitVersioned } from "@/storage/schema-version";
 import { toFailure } from "@/storage/storage-errors";
 
@@ -37,6 +38,23 @@ export function runTask<Value>(
       database?.repository.transaction.rollback();
       database?.control.transaction.rollback();
       publishUnreadableKeys(store);
+    }
+  });
+}
+
+/** Like `runTask`, for a task that needs only the control database and must work after a failed start. */
+export function runControlTask<Value>(
+  store: AppStore,
+  task: (context: Pick<StoreContext, "control" | "services" | "nowMs">) => Promise<Result<Value>>,
+): Promise<Result<Value>> {
+  if (store.database !== undefined) return runTask(store, task);
+  const { services } = store;
+  return store.enqueue(async () => {
+    try {
+      const control = openControl(services.openStorage);
+      return await task({ control, services, nowMs: services.clock.getNowMs() });
+    } catch (error) {
+      return createFailure(toFailure(error));
     }
   });
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/features/failures/not-found-screen";
+export { BackupScreen as default } from "@/features/backup/backup-screen";

@@ -21,3 +21,8 @@ export function useLastBackupText(): string {
     time: formatTime(lastBackupAt),
   });
 }
+
+/** After a failed start the machines are unknown, and the database may hold anything. */
+export function useHasData(): boolean {
+  return useAppState(({ status, machines }) => status === "failed" || machines.length > 0);
+}

@@ -3,10 +3,117 @@ import type { Translation } from "../translation";
 
 export const backupTexts: Translation<typeof english> = {
   title: "Sicherung",
+  subtitle: "Alle Daten und Fotos in einer Datei",
   status: {
     never: "Noch keine Sicherung",
     last: "Letzte Sicherung: {{date}}, {{time}}",
     reminder: "Daten von mehr als einer Woche liegen nur auf diesem Gerät.",
     action: "Sichern",
+  },
+  create: {
+    action: "Sicherung erstellen",
+    explanation:
+      "Ihre Daten liegen nur auf diesem Gerät. Bewahren Sie eine Sicherung woanders auf, etwa auf einem USB-Stick oder Computer. Sie lässt sich auf jedem Tablet oder Telefon wiederherstellen.",
+    progress: "Sicherung wird erstellt",
+    created: "Sicherung erstellt",
+    checkCopy:
+      "Taktlog sieht nicht, wohin die Datei ging. Bitte prüfen Sie, ob sie angekommen ist.",
+    shareAgain: "Erneut teilen",
+    nothingTitle: "Noch nichts zu sichern",
+    nothingMessage: "Sobald Sie eine Maschine angelegt haben, können Sie ihre Daten hier sichern.",
+    tooLargeTitle: "Zu viel für eine Sicherung",
+    tooLargeMessage:
+      "Eine Sicherung fasst höchstens 4 GB und 65.535 Dateien. Alle Einträge passen hinein, wenn die Fotos von vor dem {{date}} entfallen. Diese Fotos bleiben auf dem Gerät.",
+    tooLargeConfirm: "Ältere Fotos weglassen",
+  },
+  scope: {
+    title: "Das enthält eine Sicherung",
+    setup: "Maschinen und Stammdaten",
+    setupDetail: "Schichten, Verlustgründe, Produkte, Kalender und Einstellungen",
+    intervals: "Jedes Intervall",
+    intervalsDetail: "Stückzahlen, Verlustminuten und Notizen",
+    breakdowns: "Störungen",
+    breakdownsDetail: "Mit Kommentaren und Fotos",
+    actions: "Maßnahmen",
+    actionsDetail: "Mit ihrer gemessenen Wirkung",
+    pin: "Nie die PIN",
+    pinDetail: "Die Datei hat kein Passwort, bewahren Sie sie sicher auf",
+    limit:
+      "Eine Sicherung fasst bis zu 4 GB und 65.535 Dateien. Darüber hinaus können Sie die älteren Fotos weglassen.",
+  },
+  contents: {
+    createdAt: "Erstellt",
+    period: "Zeitraum",
+    file: "Datei",
+    machines: "Maschinen",
+    intervals: "Erfasste Intervalle",
+    breakdowns: "Störungen",
+    photos: "Fotos",
+    actions: "Maßnahmen",
+    skipped_one: "{{count}} beschädigter Datensatz fehlt in dieser Sicherung",
+    skipped_other: "{{count}} beschädigte Datensätze fehlen in dieser Sicherung",
+    placeholders:
+      "Ihre Historie bleibt erhalten. Nach dem Wiederherstellen heißen sie #1, #2 und so weiter: Bitte umbenennen und die Angaben prüfen.",
+    missingPhotos_one: "{{count}} Foto war nicht auffindbar und fehlt in dieser Sicherung",
+    missingPhotos_other: "{{count}} Fotos waren nicht auffindbar und fehlen in dieser Sicherung",
+    olderPhotos: "Fotos von vor dem {{date}} sind nicht in dieser Sicherung.",
+    showAll: "Alle anzeigen",
+  },
+  progress: {
+    message: "Bitte lassen Sie Taktlog geöffnet.",
+  },
+  current: {
+    title: "Jetzt auf diesem Gerät",
+    machines_one: "{{count}} Maschine",
+    machines_other: "{{count}} Maschinen",
+    damaged: "Daten, die sich nicht öffnen lassen",
+    empty: "Noch keine Daten, es geht also nichts verloren.",
+    backUpFirst: "Zuerst sichern",
+  },
+  restore: {
+    title: "Wiederherstellen",
+    subtitle: "Aus einer Sicherungsdatei",
+    chooseTitle: "Sicherung auswählen",
+    chooseMessage:
+      "Wählen Sie eine Datei wie „taktlog-backup-….zip“. Sie sehen ihren Inhalt, bevor etwas ersetzt wird.",
+    choose: "Datei wählen",
+    chooseAnother: "Andere Datei wählen",
+    failedTitle: "Nicht wiederhergestellt. Es wurde nichts geändert",
+    contents: "In dieser Sicherung",
+    warning:
+      "Das Wiederherstellen ersetzt alles auf diesem Gerät. Erst wenn die ganze Sicherung geprüft ist, ändert sich etwas. Die PIN bleibt, wie sie ist.",
+    action: "Wiederherstellen",
+    confirmTitle: "Alle Daten ersetzen?",
+    confirmMessage:
+      "Alles auf diesem Gerät wird durch die Sicherung vom {{date}} ersetzt. Was nicht in dieser Sicherung steht, geht verloren.",
+    confirm: "Ersetzen",
+    progress: "Prüfen und wiederherstellen",
+    done: "Sicherung wiederhergestellt",
+  },
+  deleteAll: {
+    title: "Alle Daten löschen",
+    subtitle: "Zurück zum Zustand nach der Installation",
+    scope: "Das wird gelöscht",
+    settings: "Einstellungen und PIN",
+    settingsDetail: "Auch Exporte, die noch auf diesem Gerät liegen",
+    warning:
+      "Das lässt sich nicht rückgängig machen. Nur eine woanders aufbewahrte Sicherung bringt die Daten zurück.",
+    confirmTitle: "Alle Daten löschen?",
+    confirmMessage:
+      "Alle Maschinen, Einträge, Fotos und die PIN werden endgültig von diesem Gerät gelöscht.",
+    confirm: "Alles löschen",
+    failedTitle: "Es wurde nichts gelöscht",
+    done: "Alle Daten gelöscht",
+  },
+  recovery: {
+    damaged: "Beschädigt und unverändert belassen: {{value}}.",
+    title: "Das können Sie tun",
+    backup: "Den Rest sichern",
+    backupDetail:
+      "Sichert alles, was noch lesbar ist. Diese Datei können Sie danach wiederherstellen.",
+    restore: "Sicherung wiederherstellen",
+    restoreDetail: "Ersetzt die Daten auf diesem Gerät durch eine Sicherungsdatei.",
+    deleteAll: "Neu anfangen",
+    deleteAllDetail: "Löscht alle Daten auf diesem Gerät.",
   },
 };
