@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useTheme } from "@/theme/theme-provider";
 import { radii, spacing, touchTargets } from "@/theme/tokens";
+import { useLayout } from "@/theme/use-layout";
 
 import type { Option, OptionValue } from "./option";
 import { Text } from "./text";
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends OptionValue>({
   style,
 }: SegmentedControlProps<Value>) {
   const { colors, scheme } = useTheme();
+  const { isPhone } = useLayout();
   const selectedSurface = {
     backgroundColor: scheme === "dark" ? colors.controlBorder : colors.surface,
     borderColor: colors.controlBorder,
@@ -46,7 +48,9 @@ export function SegmentedControl<Value extends OptionValue>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && selectedSurface]}>
+            <View
+              style={[styles.thumb, isPhone && styles.compactThumb, isSelected && selectedSurface]}
+            >
               <Text
                 weight="medium"
                 tone={isSelected ? "primary" : "secondary"}
@@ -82,4 +86,5 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
     borderRadius: radii.control,
   },
+  compactThumb: { paddingHorizontal: spacing.sm },
 });
