@@ -64,3 +64,4 @@ defineShot({
   url: `${EXTREME_URL}?view=pareto`,
   scenario: "extremes",
 });
+defineShot({ name: "evaluation-damaged", state: "other", url: PRESS_URL, scenario: "damaged" });

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PlantEvaluation } from "@/features/plant/plant-evaluation";
 import { useAppState } from "@/store/store-hooks";
 import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
@@ -27,7 +28,7 @@ export function EvaluationTabScreen({ params }: { readonly params: RawParams }):
   if (firstMachine === undefined) return <NoMachinesScreen />;
 
   const hasPlant = machines.length > 1;
-  const machine = machines.find(({ id }) => id === params.machineId) ?? firstMachine;
+  const machine = hasPlant ? machines.find(({ id }) => id === params.machineId) : firstMachine;
   const machineOptions = [...machines]
     .sort((first, second) => Number(first.archived) - Number(second.archived))
     .map(({ id, name, archived }) => ({
@@ -47,6 +48,8 @@ export function EvaluationTabScreen({ params }: { readonly params: RawParams }):
       style={{ maxWidth: width * MAX_SELECT_WIDTH_RATIO }}
     />
   );
+  if (machine === undefined)
+    return <PlantEvaluation params={params} machineSelect={machineSelect} />;
   return <MachineEvaluation machine={machine} params={params} machineSelect={machineSelect} />;
 }
 

@@ -1,11 +1,13 @@
 import { calculateOee, calculateTimeSplit, type OeeTotals } from "@/domain/oee";
 import type { PeriodKind } from "@/domain/period";
+import { getLostMin } from "@/domain/plant";
 import type { Totals } from "@/domain/totals";
 import type { Format } from "@/i18n/format";
-import { roundDecimal } from "@/i18n/number-format";
+import { NO_VALUE, roundDecimal } from "@/i18n/number-format";
 import type { FigureTile } from "@/ui/figure-tiles";
 
 import type { DisplayContext } from "./display-context";
+import { formatShortDuration } from "./period-labels";
 
 /** The change between the two ratios as displayed, so that the three numbers add up. */
 export function getChangeBadge(
@@ -31,7 +33,7 @@ interface OeeTilesInput {
 export function listOeeTiles(
   { totals, targetOeePct, previous }: OeeTilesInput,
   { t, format }: DisplayContext,
-): FigureTile[] {
+): [FigureTile, ...FigureTile[]] {
   const figures = calculateOee(totals);
   const previousFigures = previous && calculateOee(previous.totals);
   const { downMin, performanceLossMin } = calculateTimeSplit(totals);
@@ -45,12 +47,23 @@ export function listOeeTiles(
     performance: t("evaluation.slowTime", { duration: format.formatDuration(performanceLossMin) }),
     quality: t("evaluation.scrapCount", { pieces: format.formatInteger(totals.scrapPcs) }),
   };
-  return (["oee", "availability", "performance", "quality"] as const).map((name) => ({
+  const getTile = (name: keyof typeof captions): FigureTile => ({
     label: t(`common.${name}`),
     value: format.formatPercent(figures[name]),
     badge: getChangeBadge(figures[name], previousFigures?.[name], format),
     caption: captions[name],
-  }));
+  });
+  return [getTile("oee"), getTile("availability"), getTile("performance"), getTile("quality")];
+}
+
+export function getLostTimeTile(totals: OeeTotals, { t, format }: DisplayContext): FigureTile {
+  return {
+    label: t("plant.lostTime"),
+    value: totals.plannedMin > 0 ? formatShortDuration(getLostMin(totals), format) : NO_VALUE,
+    caption: t("plant.ofCapturedTime", {
+      duration: formatShortDuration(totals.plannedMin, format),
+    }),
+  };
 }
 
 export function getGoodPiecesTile(

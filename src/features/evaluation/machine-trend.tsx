@@ -8,10 +8,11 @@ import { getTargetPcs } from "@/domain/totals";
 import { readPeriodData } from "@/store/evaluation-reads";
 import { useAppState } from "@/store/store-hooks";
 import { useQuery } from "@/store/use-query";
+import { useLayout } from "@/theme/use-layout";
 import { FigureTiles } from "@/ui/figure-tiles";
 import { TwoPane } from "@/ui/two-pane";
 
-import { getGoodPiecesTile, listOeeTiles } from "./evaluation-tiles";
+import { getGoodPiecesTile, getLostTimeTile, listOeeTiles } from "./evaluation-tiles";
 import { ReliabilityCard } from "./reliability-card";
 import { TimeSplitCard } from "./time-split-card";
 import { TrendCard } from "./trend-card";
@@ -27,6 +28,7 @@ interface MachineTrendProps {
 
 export function MachineTrend({ machine, evaluation, options }: MachineTrendProps): ReactElement {
   const display = useDisplayContext();
+  const { isPhone } = useLayout();
   const reasons = useAppState((state) => state.lossReasons);
   const { period, totals } = evaluation;
   const { targetOeePct } = machine;
@@ -39,19 +41,20 @@ export function MachineTrend({ machine, evaluation, options }: MachineTrendProps
     previousQuery.status === "ready"
       ? { kind: period.kind, totals: sumRows(previousQuery.value.rows, options) }
       : undefined;
+  const [oeeTile, ...factorTiles] = listOeeTiles({ totals, targetOeePct, previous }, display);
+  const piecesTile = getGoodPiecesTile(totals.goodPcs, getTargetPcs(totals, targetOeePct), display);
+  // A phone shows the factors below the chart, which keeps the chart in view.
   return (
     <>
       <FigureTiles
-        tiles={[
-          ...listOeeTiles({ totals, targetOeePct, previous }, display),
-          getGoodPiecesTile(totals.goodPcs, getTargetPcs(totals, targetOeePct), display),
-        ]}
+        tiles={isPhone ? [oeeTile, piecesTile] : [oeeTile, ...factorTiles, piecesTile]}
       />
       <TwoPane
         startRatio={CHART_PANE_RATIO}
         start={<TrendCard machine={machine} evaluation={evaluation} />}
         end={
           <>
+            {isPhone && <FigureTiles tiles={[...factorTiles, getLostTimeTile(totals, display)]} />}
             <TimeSplitCard totals={totals} />
             <ReliabilityCard reliability={calculateReliability(totals, reasons)} />
           </>

@@ -8,6 +8,13 @@ import type { Format } from "@/i18n/format";
 import type { DisplayContext } from "./display-context";
 
 const MAX_NAMED_DAY_COUNT = 5;
+const MIN_WHOLE_HOURS_MIN = 100 * 60;
+
+/** Rounds to whole hours from 100 h, where the minutes would overflow a tile. */
+export function formatShortDuration(minutes: number, format: Format): string {
+  const isLong = minutes >= MIN_WHOLE_HOURS_MIN;
+  return format.formatDuration(isLong ? Math.round(minutes / 60) * 60 : minutes);
+}
 
 export function formatPeriod({ kind, firstDay, lastDay }: Period, format: Format): string {
   switch (kind) {

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import type { Evaluation } from "@/domain/evaluation";
 import { getMeanDurationMin } from "@/domain/reliability";
 import { sumBreakdownTotals } from "@/domain/totals";
+import { getActionHref } from "@/features/actions/action-href";
 import { ActionRow } from "@/features/actions/action-row";
 import { useFailureText } from "@/features/failures/use-failure-text";
 import { readActions } from "@/store/action-reads";
@@ -22,7 +23,7 @@ import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 
 import type { ParetoEntry } from "./pareto-entries";
-import { formatPeriod } from "./period-labels";
+import { formatPeriod, formatShortDuration } from "./period-labels";
 import { buildReasonTrendScene } from "./reason-trend-scene";
 import { useDisplayContext } from "./use-display-context";
 
@@ -54,7 +55,7 @@ export function ReasonSheet({
   const tiles = [
     {
       label: t("evaluation.reason.lostTime"),
-      value: format.formatDuration(entry.minutes),
+      value: formatShortDuration(entry.minutes, format),
       caption: t("evaluation.reason.share", {
         share: format.formatPercent(entry.minutes / totalMin, 0),
       }),
@@ -153,12 +154,7 @@ function ReasonActions({ machineId, reasonId, onOpen }: ReasonActionsProps): Rea
           action={action}
           isMachineHidden
           hasDivider={index > 0}
-          onPress={() =>
-            onOpen({
-              pathname: "/machines/[machineId]/actions/[actionId]",
-              params: { machineId, actionId: action.id },
-            })
-          }
+          onPress={() => onOpen(getActionHref(action))}
         />
       ))}
     </Card>

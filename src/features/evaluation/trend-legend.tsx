@@ -47,6 +47,6 @@ export function TrendLegend({ states, hasPieces = false }: TrendLegendProps): Re
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.lg, rowGap: spacing.xs },
+  legend: { flexShrink: 1, columnGap: spacing.lg, rowGap: spacing.xs },
   swatch: { width: spacing.lg, height: spacing.lg },
 });

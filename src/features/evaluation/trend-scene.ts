@@ -9,7 +9,14 @@ import {
   buildValueAxis,
   getValueAxisWidth,
 } from "@/ui/charts/axes";
-import { buildBar, buildBarLabel, buildHatchedBar, buildTarget, getBarBox } from "@/ui/charts/bars";
+import {
+  buildBar,
+  buildBarLabel,
+  buildHatchedBar,
+  buildNoValueMarker,
+  buildTarget,
+  getBarBox,
+} from "@/ui/charts/bars";
 import type { Box, ChartScene, Shape, Size } from "@/ui/charts/chart-scene";
 import { CHART_LINE_HEIGHT, estimateTextWidth, getMaxTextWidth } from "@/ui/charts/chart-text";
 import { type Band, createValueScale, getBand } from "@/ui/charts/scales";
@@ -23,7 +30,6 @@ const PLOT_GAP = spacing.xxl;
 const TOP_MARGIN = spacing.xl;
 const MIN_WIDE_LABEL_WIDTH = 52;
 const INNER_LABEL_HEIGHT = CHART_LINE_HEIGHT + spacing.xs;
-const MARKER_RADIUS = 3;
 
 interface Column {
   readonly bucket: Bucket;
@@ -75,10 +81,7 @@ function buildEmptyColumn({ bucket, band }: Column, plot: Box, display: DisplayC
   if (estimateTextWidth(text) + spacing.xs <= band.width) {
     return [{ kind: "text", text, ...position, anchor: "middle", fill: colors.textSecondary }];
   }
-  const { fill } = colors.neutral;
-  return [
-    { kind: "circle", ...position, radius: MARKER_RADIUS, fill, stroke: fill, strokeWidth: 0 },
-  ];
+  return [buildNoValueMarker(position, colors.neutral.fill)];
 }
 
 function buildPieceBars(columns: readonly Column[], plot: Box, display: DisplayContext): Shape[] {

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { BackupReminder } from "@/features/backup/backup-reminder";
 import { StorageNotices } from "@/features/failures/storage-notices";
+import { PlantTiles } from "@/features/plant/plant-tiles";
 import { spacing } from "@/theme/tokens";
 import { Column } from "@/ui/stack";
 
@@ -16,6 +17,7 @@ export function MachineListHeader(): ReactElement {
     >
       <StorageNotices />
       <BackupReminder />
+      <PlantTiles />
     </Column>
   );
 }

@@ -1,4 +1,36 @@
 import type { plantTexts as english } from "../en/plant";
 import type { Translation } from "../translation";
 
-export const plantTexts: Translation<typeof english> = {};
+export const plantTexts: Translation<typeof english> = {
+  oeeToday: "OEE heute",
+  lostTime: "Verlustzeit",
+  ofCapturedTime: "Von {{duration}} erfasster Zeit",
+  intervals_one: "{{captured}} von {{count}} Intervall",
+  intervals_other: "{{captured}} von {{count}} Intervallen",
+  nothingDue: "Noch nichts fällig",
+  openActions: "Offene Maßnahmen",
+  overdueCount: "{{count}} überfällig",
+  measuredCount: "{{count}} in Messung",
+  leftOut: "Nicht lesbar und deshalb nicht in den Werkszahlen enthalten: {{names}}",
+  showAll: "Alle {{count}} anzeigen",
+  showFewer: "Weniger anzeigen",
+  openMachines: "Zu den Maschinen",
+  ranking: "Maschinen nach Verlustzeit",
+  lostDuration: "{{duration}} Verlust",
+  grid: {
+    day: "OEE nach Maschine und Stunde",
+    week: "OEE nach Maschine und Tag",
+    month: "OEE nach Maschine und Tag",
+    year: "OEE nach Maschine und Monat",
+    subtitle: "Gemessen am Ziel der Maschine",
+  },
+  shifts: "Schichten im Vergleich",
+  paretoHint: "Balken antippen, um die Maschinen dahinter zu sehen",
+  lastDay: "Letzter Produktionstag",
+  noLastDay: "In den letzten 31 Tagen wurde kein Produktionstag abgeschlossen.",
+  largestLosses: "Größte Verluste",
+  noLosses: "An diesem Tag wurden keine Verluste erfasst.",
+  noBreakdowns: "Keine Störungen an diesem Tag.",
+  overdueActions: "Überfällige Maßnahmen",
+  noOverdueActions: "Keine Maßnahme ist überfällig.",
+};

@@ -1,7 +1,7 @@
 import type { StatusColors } from "@/theme/colors";
 import { radii, spacing } from "@/theme/tokens";
 
-import type { Box, ChartTarget, RectShape, Shape } from "./chart-scene";
+import type { Box, ChartTarget, Point, RectShape, Shape } from "./chart-scene";
 import type { Band } from "./scales";
 
 /** A value of 0 keeps this height, so that it differs from a missing value. */
@@ -9,6 +9,7 @@ const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 72;
 const BAR_WIDTH_RATIO = 0.72;
 const HATCH_STEP = 10;
+const MARKER_RADIUS = 3;
 
 /** The box of a bar from `bottomY` up to `topY`. A bar over `columnSpan` columns keeps one gap. */
 export function getBarBox(band: Band, topY: number, bottomY: number, columnSpan = 1): Box {
@@ -33,6 +34,11 @@ export function buildHatchedBar(box: Box, colors: StatusColors): Shape[] {
     shapes.push({ kind: "line", points, stroke: colors.fill, strokeWidth: 1 });
   }
   return shapes;
+}
+
+/** A dot that holds the position of a column for which no value is expected. */
+export function buildNoValueMarker(center: Point, fill: string): Shape {
+  return { kind: "circle", ...center, radius: MARKER_RADIUS, fill, stroke: fill, strokeWidth: 0 };
 }
 
 /** A value above the bar `box`. */

@@ -25,7 +25,7 @@ export function getMaxTextWidth(texts: readonly string[]): number {
   return Math.max(0, ...texts.map(estimateTextWidth));
 }
 
-function truncateText(text: string, maxWidth: number): string {
+export function truncateText(text: string, maxWidth: number): string {
   if (estimateTextWidth(text) <= maxWidth) return text;
   const characters = Array.from(text);
   while (characters.length > 1 && estimateTextWidth(`${characters.join("")}…`) > maxWidth) {

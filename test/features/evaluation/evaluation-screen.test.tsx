@@ -86,7 +86,7 @@ test("Create action opens the form with the machine and the reason", async () =>
   const { services } = await startStoreWithTwoDays();
   const app = await renderApp({ services, url: `${URL}?view=pareto` });
 
-  await pressButton(/^Material jam/);
+  await pressButton("Material jam, 15 min, 100% cumulative");
   await pressButton("Create action");
 
   expect(app.getPathnameWithParams()).toBe("/actions/new?machineId=press-1&reasonId=jam");

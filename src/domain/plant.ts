@@ -1,0 +1,137 @@
+import { groupBy } from "./collection";
+import { type Evaluation, listShiftNames, type PeriodSums, sumRows } from "./evaluation";
+import {
+  DEFAULT_TARGET_OEE_PCT,
+  filterByMachine,
+  type LossReason,
+  type Machine,
+  type Shift,
+} from "./machine";
+import { calculateTimeSplit, type OeeTotals, sumPlantTotals } from "./oee";
+import { buildPareto, rankLosses } from "./pareto";
+import type { SummaryRow } from "./summary";
+import { sumTotals, type Totals } from "./totals";
+import { getNameKey } from "./typed-input";
+
+interface MachineTotals {
+  readonly machine: Machine;
+  readonly totals: Totals;
+}
+
+export interface MachineSums extends MachineTotals, PeriodSums {}
+
+export interface MachineResult extends MachineSums, Evaluation {
+  /** Not filtered. */
+  readonly rows: readonly SummaryRow[];
+}
+
+export interface PlantSums extends PeriodSums {
+  /** The machines' targets, weighted by their captured time. */
+  readonly targetOeePct: number;
+}
+
+export interface ShiftResult extends Omit<PlantSums, "dueCount"> {
+  readonly shiftName: string;
+}
+
+/** The minutes of one reason of one machine. */
+export interface MachineLoss {
+  readonly machine: Machine;
+  readonly reason: LossReason;
+  readonly minutes: number;
+  readonly breakdownCount: number;
+}
+
+/** The reasons of all machines that share a name. */
+export interface PlantLoss {
+  readonly key: string;
+  readonly minutes: number;
+  readonly cumulativeRatio: number;
+  /** In descending order of minutes. */
+  readonly machineLosses: readonly MachineLoss[];
+}
+
+function getPlantTargetPct(sumsList: readonly MachineTotals[]): number {
+  const hasCapturedTime = sumsList.some(({ totals }) => totals.plannedMin > 0);
+  let weightedSum = 0;
+  let totalWeight = 0;
+  for (const { machine, totals } of sumsList) {
+    const weight = hasCapturedTime ? totals.plannedMin : 1;
+    weightedSum += machine.targetOeePct * weight;
+    totalWeight += weight;
+  }
+  return totalWeight === 0 ? DEFAULT_TARGET_OEE_PCT : Math.round(weightedSum / totalWeight);
+}
+
+/** Sums `totalsByMachine` so that `calculateOee` of the result is the plant OEE. */
+export function sumMachineTotals(totalsByMachine: readonly Totals[]): Totals {
+  return { ...sumTotals(totalsByMachine), ...sumPlantTotals(totalsByMachine) };
+}
+
+export function sumPlant(sumsList: readonly MachineSums[]): PlantSums {
+  return {
+    totals: sumMachineTotals(sumsList.map(({ totals }) => totals)),
+    dueCount: sumsList.reduce((sum, { dueCount }) => sum + dueCount, 0),
+    targetOeePct: getPlantTargetPct(sumsList),
+  };
+}
+
+/** The captured time that did not go into good pieces. */
+export function getLostMin(totals: OeeTotals): number {
+  return totals.plannedMin - calculateTimeSplit(totals).productiveMin;
+}
+
+export function rankByLostTime<Item extends PeriodSums>(items: readonly Item[]): Item[] {
+  return [...items].sort((first, second) => getLostMin(second.totals) - getLostMin(first.totals));
+}
+
+/** Shifts of the same name count as one across machines. Omits those without captured time. */
+export function compareShifts(
+  results: readonly MachineResult[],
+  shifts: readonly Shift[],
+): ShiftResult[] {
+  const shiftSums = results.flatMap(({ machine, rows }) => {
+    const machineShifts = filterByMachine(shifts, machine.id);
+    return listShiftNames(machineShifts, rows).map((shiftName) => {
+      const totals = sumRows(rows, { filter: { shiftName }, shifts: machineShifts });
+      return { shiftName, machine, totals };
+    });
+  });
+  return [...groupBy(shiftSums, ({ shiftName }) => shiftName)]
+    .map(([shiftName, sumsList]) => ({
+      shiftName,
+      totals: sumMachineTotals(sumsList.map(({ totals }) => totals)),
+      targetOeePct: getPlantTargetPct(sumsList),
+    }))
+    .filter(({ totals }) => totals.capturedCount > 0);
+}
+
+/** In descending order of minutes. */
+export function listMachineLosses(
+  sumsList: readonly MachineSums[],
+  reasons: readonly LossReason[],
+): MachineLoss[] {
+  const reasonById = new Map(reasons.map((reason) => [reason.id, reason]));
+  return sumsList
+    .flatMap(({ machine, totals }) =>
+      rankLosses(totals.lossMinByReasonId).flatMap(({ reasonId, minutes }) => {
+        const reason = reasonById.get(reasonId);
+        const breakdownCount = totals.breakdownsByReasonId[reasonId]?.count ?? 0;
+        return reason === undefined ? [] : [{ machine, reason, minutes, breakdownCount }];
+      }),
+    )
+    .sort((first, second) => second.minutes - first.minutes);
+}
+
+/** Merges reasons whose names are equal without regard to case. */
+export function buildPlantPareto(machineLosses: readonly MachineLoss[]): PlantLoss[] {
+  const getKey = ({ reason }: MachineLoss): string => getNameKey(reason.name);
+  const lossesByKey = groupBy(machineLosses, getKey);
+  const losses = machineLosses.map((loss) => ({ reasonId: getKey(loss), minutes: loss.minutes }));
+  return buildPareto(losses).map(({ reasonId: key, minutes, cumulativeRatio }) => ({
+    key,
+    minutes,
+    cumulativeRatio,
+    machineLosses: lossesByKey.get(key) ?? [],
+  }));
+}

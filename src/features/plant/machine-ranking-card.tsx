@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { getLostMin, type MachineResult } from "@/domain/plant";
+import { useDisplayContext } from "@/features/evaluation/use-display-context";
+import { getTimeSplitSegments } from "@/features/oee/oee-display";
+import { spacing } from "@/theme/tokens";
+import { Card } from "@/ui/card";
+import { Divider } from "@/ui/divider";
+import { Legend } from "@/ui/legend";
+import { SplitBar } from "@/ui/split-bar";
+import { Row } from "@/ui/stack";
+
+import { ComparisonRow } from "./comparison-row";
+import { ExpandableRows } from "./expandable-rows";
+
+export const COLLAPSED_MACHINE_COUNT = 8;
+
+interface MachineRankingCardProps {
+  /** In descending order of lost time. */
+  readonly results: readonly MachineResult[];
+  readonly onSelect: (machineId: string) => void;
+}
+
+export function MachineRankingCard({ results, onSelect }: MachineRankingCardProps): ReactElement {
+  const { t, colors } = useDisplayContext();
+  // At least 1, so that a plant without any loss divides by no zero.
+  const maxLostMin = Math.max(1, ...results.map(({ totals }) => getLostMin(totals)));
+  const legendItems = [
+    { label: t("common.stopped"), color: colors.danger.fill },
+    { label: t("common.slow"), color: colors.warning.fill },
+    { label: t("common.scrap"), color: colors.scrap },
+  ];
+
+  function renderRow({ machine, totals }: MachineResult, index: number): ReactElement {
+    const [, ...lossSegments] = getTimeSplitSegments(totals, colors, t);
+    return (
+      <ComparisonRow
+        key={machine.id}
+        name={machine.name}
+        totals={totals}
+        targetOeePct={machine.targetOeePct}
+        hasDivider={index > 0}
+        onPress={() => onSelect(machine.id)}
+      >
+        <View style={{ width: `${(getLostMin(totals) / maxLostMin) * 100}%` }}>
+          <SplitBar segments={lossSegments.reverse()} height={spacing.sm} />
+        </View>
+      </ComparisonRow>
+    );
+  }
+
+  return (
+    <Card title={t("plant.ranking")} isFlush>
+      <ExpandableRows
+        items={results}
+        collapsedCount={COLLAPSED_MACHINE_COUNT}
+        renderItems={(visibleResults) => visibleResults.map(renderRow)}
+      />
+      <Divider />
+      <Row padding="lg">
+        <Legend items={legendItems} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import type { ReactElement } from "react";
+
+import { sumRows } from "@/domain/evaluation";
+import { getPreviousPeriod } from "@/domain/period";
+import {
+  compareShifts,
+  type MachineLoss,
+  type MachineResult,
+  type PlantSums,
+  rankByLostTime,
+  sumMachineTotals,
+} from "@/domain/plant";
+import { getTargetPcs } from "@/domain/totals";
+import {
+  getGoodPiecesTile,
+  getLostTimeTile,
+  listOeeTiles,
+} from "@/features/evaluation/evaluation-tiles";
+import type { Selection } from "@/features/evaluation/selection";
+import { TimeSplitCard } from "@/features/evaluation/time-split-card";
+import { useDisplayContext } from "@/features/evaluation/use-display-context";
+import { useAppState } from "@/store/store-hooks";
+import { useLayout } from "@/theme/use-layout";
+import { FigureTiles } from "@/ui/figure-tiles";
+import { TwoPane } from "@/ui/two-pane";
+
+import { DayReview } from "./day-review";
+import { MachineGridCard } from "./machine-grid-card";
+import { MachineRankingCard } from "./machine-ranking-card";
+import { openMachine } from "./open-machine";
+import { ShiftComparisonCard } from "./shift-comparison-card";
+import { usePlantData } from "./use-plant-data";
+
+const RANKING_PANE_RATIO = 0.36;
+
+interface PlantOverviewProps {
+  readonly selection: Selection;
+  readonly results: readonly MachineResult[];
+  readonly sums: PlantSums;
+  readonly machineLosses: readonly MachineLoss[];
+}
+
+export function PlantOverview({
+  selection,
+  results,
+  sums,
+  machineLosses,
+}: PlantOverviewProps): ReactElement {
+  const display = useDisplayContext();
+  const { isPhone } = useLayout();
+  const shifts = useAppState((state) => state.shifts);
+  const { period, filter } = selection;
+  const { totals, targetOeePct } = sums;
+
+  // The comparison is optional, so the tiles neither wait for it nor fail with it.
+  const previousQuery = usePlantData(getPreviousPeriod(period));
+  const previousData = previousQuery.status === "ready" ? [...previousQuery.value.values()] : [];
+  const previousTotals = sumMachineTotals(
+    previousData.map(({ rows }) => sumRows(rows, { filter, shifts })),
+  );
+  const previous = { kind: period.kind, totals: previousTotals };
+  const [oeeTile, ...factorTiles] = listOeeTiles({ totals, targetOeePct, previous }, display);
+  const lostTimeTile = getLostTimeTile(totals, display);
+  const targetPcs = results.reduce(
+    (sum, result) => sum + getTargetPcs(result.totals, result.machine.targetOeePct),
+    0,
+  );
+
+  const ranking = rankByLostTime(results);
+  const isFiltered = filter.shiftName !== undefined;
+  const shiftResults = isFiltered ? [] : compareShifts(results, shifts);
+  return (
+    <>
+      <FigureTiles
+        tiles={isPhone ? [oeeTile, lostTimeTile] : [oeeTile, ...factorTiles, lostTimeTile]}
+      />
+      {period.kind === "day" && !isFiltered && (
+        <DayReview selection={selection} machineLosses={machineLosses} />
+      )}
+      <TwoPane
+        startRatio={RANKING_PANE_RATIO}
+        start={
+          <MachineRankingCard
+            results={ranking}
+            onSelect={(machineId) => openMachine(machineId, selection)}
+          />
+        }
+        end={
+          <MachineGridCard
+            period={period}
+            results={ranking}
+            onSelect={(machineId, cellPeriod) =>
+              openMachine(machineId, { ...selection, period: cellPeriod, day: cellPeriod.firstDay })
+            }
+          />
+        }
+      />
+      {isPhone && (
+        <FigureTiles
+          tiles={[...factorTiles, getGoodPiecesTile(totals.goodPcs, targetPcs, display)]}
+        />
+      )}
+      {shiftResults.length > 1 ? (
+        <TwoPane
+          startRatio={RANKING_PANE_RATIO}
+          start={<TimeSplitCard totals={totals} />}
+          end={<ShiftComparisonCard shifts={shiftResults} />}
+        />
+      ) : (
+        <TimeSplitCard totals={totals} />
+      )}
+    </>
+  );
+}
