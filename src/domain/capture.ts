@@ -115,9 +115,10 @@ export function isPieceCountPlausible(capture: CapturedInterval): boolean {
 }
 
 /** Returns why the interval cannot be captured now. An existing entry can always be corrected. */
-export function validateCaptureTime(context: CaptureContext): Failure | null {
-  const { interval, breakdowns, nowMs } = context;
+export function findCaptureBlocker(context: CaptureContext): Failure | null {
+  const { interval, reasons, breakdowns, nowMs } = context;
   if (interval.status === "captured") return null;
+  if (!reasons.some(({ active }) => active)) return { code: "setupIncomplete" };
   if (toEpochMs(interval.start) > nowMs) return { code: "intervalNotStarted" };
   const isStopped = breakdowns.some(({ durationMin }) => durationMin === null);
   const isEarly = toEpochMs(interval.end) > nowMs;

@@ -1,15 +1,14 @@
 import {
   applyCapture,
   buildCapture,
-  type CaptureContext,
   type CaptureEntry,
   createZeroEntry,
+  findCaptureBlocker,
   getDefaultProductId,
   getPossiblePcs,
   isFilledByBreakdowns,
   isPieceCountPlausible,
   validateCaptureEntry,
-  validateCaptureTime,
 } from "@/domain/capture";
 import { groupBy } from "@/domain/collection";
 import { findIndexedDayAfter } from "@/domain/day-index";
@@ -49,10 +48,6 @@ async function updateCurrentProduct(
   await updateMachine(repository, machine.id, { currentProductId: captured.productId });
 }
 
-function hasActiveReason({ reasons }: CaptureContext): boolean {
-  return reasons.some(({ active }) => active);
-}
-
 /** Captures an interval or corrects its entry. */
 export function saveCapture(
   store: AppStore,
@@ -62,11 +57,8 @@ export function saveCapture(
 ): Promise<Result> {
   return runCommand(store, async (context) => {
     const { record, captureContext } = await readCaptureSource(context, reference);
-    if (captureContext.interval.status !== "captured" && !hasActiveReason(captureContext)) {
-      return createFailure({ code: "setupIncomplete" });
-    }
     const failure =
-      validateCaptureTime(captureContext) ?? validateCaptureEntry(captureContext, entry)[0];
+      findCaptureBlocker(captureContext) ?? validateCaptureEntry(captureContext, entry)[0];
     if (failure !== undefined) return createFailure(failure);
     const capture = buildCapture(captureContext, entry);
     if (!isPieceCountConfirmed && !isPieceCountPlausible(capture)) {

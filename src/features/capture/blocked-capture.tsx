@@ -5,7 +5,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type CaptureContext, validateCaptureTime } from "@/domain/capture";
 import type { Failure } from "@/domain/failure";
 import type { Machine } from "@/domain/machine";
 import { getBreakdownHref } from "@/features/breakdowns/breakdown-hrefs";
@@ -14,15 +13,6 @@ import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 
 import { closeCapture } from "./capture-navigation";
-
-/** The failure that no entry can avoid, so the form is not offered. */
-export function findCaptureBlocker(context: CaptureContext): Failure | null {
-  const hasActiveReason = context.reasons.some(({ active }) => active);
-  if (context.interval.status !== "captured" && !hasActiveReason) {
-    return { code: "setupIncomplete" };
-  }
-  return validateCaptureTime(context);
-}
 
 interface BlockedCaptureProps {
   readonly blocker: Failure;
@@ -40,7 +30,9 @@ export function BlockedCapture({ blocker, machine }: BlockedCaptureProps): React
         <Button
           variant="filled"
           label={t("capture.blocked.openSetup")}
-          onPress={() => router.push(`/machines/${machineId}/setup`)}
+          onPress={() =>
+            router.navigate({ pathname: "/machines/[machineId]/setup", params: { machineId } })
+          }
         />
       </EmptyState>
     );

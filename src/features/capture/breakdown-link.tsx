@@ -5,13 +5,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { getElapsedMin } from "@/domain/breakdown-split";
 import type { Breakdown } from "@/domain/day-record";
 import { getBreakdownHref } from "@/features/breakdowns/breakdown-hrefs";
 import { useReasonLabel } from "@/features/breakdowns/use-reason-label";
 import { useFormat } from "@/i18n/use-format";
+import { useNowMs } from "@/store/store-hooks";
 import { useTheme } from "@/theme/theme-provider";
 import { spacing, touchTargets } from "@/theme/tokens";
 import { Icon } from "@/ui/icon";
+import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { Touchable } from "@/ui/touchable";
 
@@ -36,11 +39,13 @@ export function BreakdownLink({
     breakdown.durationMin === null
       ? t("capture.losses.ongoingBreakdown", { time })
       : t("capture.losses.breakdown", { time });
-  const duration = formatDuration(minutes);
+  const totalMin = getElapsedMin(breakdown, useNowMs());
+  const share = { minutes: formatDuration(minutes), total: formatDuration(totalMin) };
+  const duration = minutes < totalMin ? t("capture.losses.breakdownShare", share) : share.minutes;
   return (
     <Touchable
       label={[title, reasonName, duration].join(", ")}
-      onPress={() => router.push(getBreakdownHref(breakdown))}
+      onPress={() => router.navigate(getBreakdownHref(breakdown))}
       style={[
         styles.row,
         { backgroundColor: colors.background },
@@ -48,15 +53,14 @@ export function BreakdownLink({
       ]}
     >
       <Icon icon={Wrench01Icon} size="small" tone="danger" />
-      <Text variant="small" tone="secondary" numberOfLines={2} style={styles.text}>
+      <Row flex={1} isWrapping style={styles.texts}>
         <Text variant="small" weight="medium" tone="danger">
           {title}
         </Text>
-        {` · ${reasonName}`}
-      </Text>
-      <Text variant="small" weight="medium" isTabular>
-        {duration}
-      </Text>
+        <Text variant="small" tone="secondary" style={styles.details}>
+          {`${reasonName} · ${duration}`}
+        </Text>
+      </Row>
       <Icon icon={ArrowRight01Icon} size="small" tone="secondary" />
     </Touchable>
   );
@@ -70,5 +74,6 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.regular,
     paddingHorizontal: spacing.lg,
   },
-  text: { flex: 1 },
+  texts: { columnGap: spacing.sm, paddingVertical: spacing.xxs },
+  details: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { type CaptureEntry, createZeroEntry, getDefaultProductId } from "@/domain/capture";
-import { listIntervalLosses } from "@/domain/day-record";
+import { type Interval, listIntervalLosses } from "@/domain/day-record";
 import type { CaptureSource } from "@/store/capture-reads";
 
 // Both allow values above the limit, so that a typing error gets a message instead of a lost digit.
@@ -34,12 +34,19 @@ export type DraftAction =
       readonly type: "change";
       readonly changes: Partial<Pick<CaptureDraft, "isPlannedOff" | "note" | "productId">>;
     }
-  | { readonly type: "reset" };
+  | { readonly type: "reset"; readonly interval: Interval };
 
 export type DraftDispatch = (action: DraftAction) => void;
 
-function createBlankDraft(productId: string | undefined): CaptureDraft {
-  return { ...createZeroEntry(productId), goodPcs: undefined, scrapPcs: undefined };
+function createBlankDraft({ status, note }: Interval, productId: string | undefined): CaptureDraft {
+  const isPlannedOff = status === "planned_off";
+  return {
+    ...createZeroEntry(productId),
+    isPlannedOff,
+    note,
+    goodPcs: undefined,
+    scrapPcs: undefined,
+  };
 }
 
 function createState(draft: CaptureDraft): DraftState {
@@ -47,17 +54,16 @@ function createState(draft: CaptureDraft): DraftState {
 }
 
 export function createDraftState({ record, captureContext }: CaptureSource): DraftState {
-  const { id, status, goodPcs, scrapPcs, note } = captureContext.interval;
-  const blankDraft = createBlankDraft(getDefaultProductId(record, captureContext));
-  if (status !== "captured") {
-    return createState({ ...blankDraft, note, isPlannedOff: status === "planned_off" });
-  }
+  const { interval } = captureContext;
+  const { id, status, goodPcs, scrapPcs } = interval;
+  const blankDraft = createBlankDraft(interval, getDefaultProductId(record, captureContext));
+  if (status !== "captured") return createState(blankDraft);
   const stepperMinByReasonId = Object.fromEntries(
     listIntervalLosses(record, id)
       .filter(({ breakdownId }) => breakdownId === undefined)
       .map(({ reasonId, minutes }) => [reasonId, minutes]),
   );
-  return createState({ ...blankDraft, goodPcs, scrapPcs, note, stepperMinByReasonId });
+  return createState({ ...blankDraft, goodPcs, scrapPcs, stepperMinByReasonId });
 }
 
 function getStepperMin(draft: CaptureDraft, reasonId: string): number {
@@ -112,7 +118,7 @@ export function reduceDraft(state: DraftState, action: DraftAction): DraftState 
     case "change":
       return { ...state, draft: { ...state.draft, ...action.changes } };
     case "reset":
-      return createState(createBlankDraft(state.initialDraft.productId));
+      return createState(createBlankDraft(action.interval, state.initialDraft.productId));
   }
 }
 

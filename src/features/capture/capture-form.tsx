@@ -1,20 +1,23 @@
 import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
 import { type ReactElement, useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { findCaptureBlocker } from "@/domain/capture";
 import type { Interval } from "@/domain/day-record";
 import { getShiftName } from "@/domain/machine";
 import { useFormat } from "@/i18n/use-format";
 import type { CaptureSource } from "@/store/capture-reads";
 import { listDueIntervals, listPlantDueIntervals } from "@/store/due-intervals";
 import { useAppState, useNowMs } from "@/store/store-hooks";
+import { spacing } from "@/theme/tokens";
 import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
 import { Screen } from "@/ui/screen";
 import { SwitchRow } from "@/ui/switch-row";
 import { useDiscardGuard } from "@/ui/use-discard-guard";
 
-import { BlockedCapture, findCaptureBlocker } from "./blocked-capture";
+import { BlockedCapture } from "./blocked-capture";
 import { CaptureBody, type CaptureSection, useIsCaptureBodyFixed } from "./capture-body";
 import { createDraftState, isDraftChanged, reduceDraft } from "./capture-draft";
 import { closeCapture, showInterval } from "./capture-navigation";
@@ -83,7 +86,11 @@ export function CaptureForm({ source, isPlantQueue }: CaptureFormProps): ReactEl
   });
 
   const menu = (
-    <IntervalMenu source={source} isDirty={isDirty} onCleared={() => dispatch({ type: "reset" })} />
+    <IntervalMenu
+      source={source}
+      isDirty={isDirty}
+      onCleared={(cleared) => dispatch({ type: "reset", interval: cleared })}
+    />
   );
   const blocker = findCaptureBlocker(captureContext);
   if (blocker !== null) {
@@ -113,6 +120,7 @@ export function CaptureForm({ source, isPlantQueue }: CaptureFormProps): ReactEl
         variant={nextInterval ? "outline" : "filled"}
         icon={nextInterval ? undefined : Tick02Icon}
         isExpanded={isPhone && !nextInterval}
+        style={!isPhone && !nextInterval && styles.soleButton}
         isDisabled={isSaving}
         onPress={() => save(() => leave(() => closeCapture(interval.machineId)))}
       />
@@ -151,3 +159,5 @@ export function CaptureForm({ source, isPlantQueue }: CaptureFormProps): ReactEl
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ soleButton: { paddingHorizontal: spacing.xxxl } });

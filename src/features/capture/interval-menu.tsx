@@ -28,7 +28,7 @@ interface IntervalMenuProps {
   readonly source: CaptureSource;
   /** Every change replaces the form, so a changed draft needs a confirmation first. */
   readonly isDirty: boolean;
-  readonly onCleared: () => void;
+  readonly onCleared: (interval: Interval) => void;
 }
 
 export function IntervalMenu({ source, isDirty, onCleared }: IntervalMenuProps): ReactElement {
@@ -44,7 +44,7 @@ export function IntervalMenu({ source, isDirty, onCleared }: IntervalMenuProps):
 
   function handleChanged(newInterval: Interval): void {
     closeSheet();
-    if (newInterval.id === interval.id) onCleared();
+    if (newInterval.id === interval.id) onCleared(newInterval);
     else showInterval(newInterval);
   }
 

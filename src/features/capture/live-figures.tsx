@@ -61,7 +61,13 @@ export function LiveFigures({ preview, targetOeePct }: LiveFiguresProps): ReactE
     <Card isFlush>
       <Row style={styles.phoneFigures}>
         {[oeeTile, ...factorTiles].map(({ label, shortLabel, value, tone }) => (
-          <Column key={label} flex={1} accessible role="group" aria-label={`${label}, ${value}`}>
+          <Column
+            key={label}
+            style={styles.phoneFigure}
+            accessible
+            role="group"
+            aria-label={`${label}, ${value}`}
+          >
             <Text variant="caption" tone="secondary" numberOfLines={1}>
               {shortLabel}
             </Text>
@@ -82,5 +88,6 @@ export function LiveFigures({ preview, targetOeePct }: LiveFiguresProps): ReactE
 const styles = StyleSheet.create({
   infoButton: { position: "absolute", top: spacing.xxs, right: spacing.xxs },
   phoneFigures: { paddingLeft: spacing.md, paddingTop: spacing.xs },
+  phoneFigure: { flexGrow: 1, flexShrink: 1 },
   phoneBar: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

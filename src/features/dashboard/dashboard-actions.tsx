@@ -48,7 +48,10 @@ export function DashboardActions({ machineId, shift }: DashboardActionsProps): R
         size="large"
         style={isPhone && styles.half}
         onPress={() =>
-          router.push({ pathname: "/machines/[machineId]/breakdowns/new", params: { machineId } })
+          router.navigate({
+            pathname: "/machines/[machineId]/breakdowns/new",
+            params: { machineId },
+          })
         }
       />
       <Button
@@ -59,7 +62,7 @@ export function DashboardActions({ machineId, shift }: DashboardActionsProps): R
         variant="filled"
         style={isPhone && styles.half}
         isDisabled={target === undefined}
-        onPress={() => target && router.push(getCaptureHref(target.interval))}
+        onPress={() => target && router.navigate(getCaptureHref(target.interval))}
       />
     </>
   );
@@ -79,14 +82,14 @@ export function AnalysisButtons({ machineId, isInHeader }: AnalysisButtonsProps)
         {...sharedProps}
         label={t("dashboard.evaluation")}
         icon={ChartColumnIcon}
-        onPress={() => router.push(getEvaluationHref(machineId))}
+        onPress={() => router.navigate(getEvaluationHref(machineId))}
       />
       <Button
         {...sharedProps}
         label={t("dashboard.actions")}
         icon={Task01Icon}
         onPress={() =>
-          router.push({ pathname: "/machines/[machineId]/actions", params: { machineId } })
+          router.navigate({ pathname: "/machines/[machineId]/actions", params: { machineId } })
         }
       />
     </>

@@ -8,5 +8,5 @@ export function selectShift(reference: ShiftReference | undefined): void {
 }
 
 export function openSetup(machineId: string): void {
-  router.push({ pathname: "/machines/[machineId]/setup", params: { machineId } });
+  router.navigate({ pathname: "/machines/[machineId]/setup", params: { machineId } });
 }

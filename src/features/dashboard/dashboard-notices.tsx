@@ -23,7 +23,10 @@ interface DashboardNoticesProps {
 export function DashboardNotices({ machine, dashboard }: DashboardNoticesProps): ReactElement {
   const { t } = useTranslation();
   const { id, archived } = machine;
-  const olderDueCount = useMachineState(id)?.olderDueCount ?? 0;
+  const machineState = useMachineState(id);
+  const olderDueCount = machineState?.olderDueCount ?? 0;
+  // While today's record is unreadable, it is unknown whether a shift is running.
+  const nextShift = machineState?.currentRecord && dashboard.nextShift;
   const hasShift = useAppState(({ shifts }) => shifts.some(({ machineId }) => machineId === id));
   const hasActiveReason = useAppState(({ lossReasons }) =>
     lossReasons.some(({ machineId, active }) => active && machineId === id),
@@ -39,7 +42,10 @@ export function DashboardNotices({ machine, dashboard }: DashboardNoticesProps):
           icon={Archive02Icon}
           title={t("dashboard.archived.title")}
           message={t("dashboard.archived.message")}
-          action={{ label: t("dashboard.archived.action"), onPress: () => router.push("/archive") }}
+          action={{
+            label: t("dashboard.archived.action"),
+            onPress: () => router.navigate("/archive"),
+          }}
         />
       )}
       <OngoingBreakdownNotice machineId={id} />
@@ -61,7 +67,7 @@ export function DashboardNotices({ machine, dashboard }: DashboardNoticesProps):
           }}
         />
       )}
-      {hasShift && dashboard.nextShift && <NextShiftNotice start={dashboard.nextShift.start} />}
+      {hasShift && nextShift && <NextShiftNotice start={nextShift.start} />}
     </>
   );
 }

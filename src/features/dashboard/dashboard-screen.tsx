@@ -1,4 +1,5 @@
 import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
+import { useIsFocused } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -59,12 +60,14 @@ function MachineDashboard({ machine, selection }: MachineDashboardProps): ReactE
   const dashboard = useLatestValue(query);
   const isFixed = hasTwoPanes && height >= MIN_FIXED_HEIGHT;
 
-  // Stepping back to the current shift makes the dashboard follow the clock again.
+  // Stepping back to the current shift makes the dashboard follow the clock again. `selectShift`
+  // changes the focused route, so it must wait while another screen lies on top.
+  const isFocused = useIsFocused();
   const isCurrentSelected =
     selection !== undefined && query.status === "ready" && query.value.isCurrent;
   useEffect(() => {
-    if (isCurrentSelected) selectShift(undefined);
-  }, [isCurrentSelected]);
+    if (isCurrentSelected && isFocused) selectShift(undefined);
+  }, [isCurrentSelected, isFocused]);
 
   function renderBody(): ReactElement {
     if (query.status === "failed") {

@@ -1,4 +1,4 @@
-import Exchange01Icon from "@hugeicons/core-free-icons/Exchange01Icon";
+import UserSwitchIcon from "@hugeicons/core-free-icons/UserSwitchIcon";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -38,7 +38,7 @@ export function HandoverCard({ machine, shift }: HandoverCardProps): ReactElemen
   return (
     <Card isFlush isDanger={isStillStopped}>
       <ListRow
-        icon={Exchange01Icon}
+        icon={UserSwitchIcon}
         title={title}
         subtitle={facts.filter(Boolean).join(" · ")}
         onPress={() => setIsOpen(true)}

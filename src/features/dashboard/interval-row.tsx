@@ -49,9 +49,9 @@ export function IntervalRow(props: IntervalRowProps): ReactElement {
 
   const label = getIntervalLabel(interval, format, t);
   const product = isProductShown ? products.find(({ id }) => id === interval.productId) : undefined;
-  const caption = [product?.name, ...listLossTexts(row, lossReasons, { t, format }), interval.note]
-    .filter(Boolean)
-    .join(" · ");
+  const lossTexts = listLossTexts(row, lossReasons, { t, format });
+  const visibleLossTexts = lossTexts.slice(0, isPhone ? 1 : 2);
+  const caption = [product?.name, ...visibleLossTexts, interval.note].filter(Boolean).join(" · ");
   const pieces = t("dashboard.interval.pieces", {
     good: format.formatInteger(totals.goodPcs),
     possible: format.formatInteger(totals.idealPcs),
@@ -59,7 +59,9 @@ export function IntervalRow(props: IntervalRowProps): ReactElement {
   const status = getStatusText(row, nowMs, { t, format });
   const result =
     phase === "captured" ? [format.formatPercent(calculateOee(totals).oee), pieces] : [status];
-  const accessibilityLabel = [label.text, ...result, caption].filter(Boolean).join(", ");
+  const accessibilityLabel = [label.text, ...result, product?.name, ...lossTexts, interval.note]
+    .filter(Boolean)
+    .join(", ");
   const hasStarted = toEpochMs(interval.start) <= nowMs || phase === "captured";
   const widths = isPhone ? PHONE_WIDTHS : TABLET_WIDTHS;
   const rowStyle = [
@@ -122,7 +124,7 @@ export function IntervalRow(props: IntervalRowProps): ReactElement {
   return (
     <Touchable
       label={accessibilityLabel}
-      onPress={() => router.push(getCaptureHref(interval))}
+      onPress={() => router.navigate(getCaptureHref(interval))}
       style={rowStyle}
     >
       {content}

@@ -5,15 +5,16 @@ import { StyleSheet, View } from "react-native";
 import type { Machine } from "@/domain/machine";
 import { BreakdownLink } from "@/features/capture/breakdown-link";
 import type { Dashboard, ShiftDetail } from "@/store/dashboard-reads";
-import { spacing, touchTargets } from "@/theme/tokens";
+import { touchTargets } from "@/theme/tokens";
 import { useLayout } from "@/theme/use-layout";
 import { Card } from "@/ui/card";
 
 import { IntervalRow } from "./interval-row";
 import { ShiftHeader } from "./shift-header";
-import type { IntervalSummary } from "./shift-summary";
+import { type IntervalSummary, listProductChangeIds } from "./shift-summary";
 
-const MAX_ROW_HEIGHT = 2 * spacing.xxxl;
+const MAX_ROW_HEIGHT = 96;
+const STACKED_ROW_HEIGHT = 80;
 
 interface ShiftCardProps {
   readonly machine: Machine;
@@ -43,13 +44,8 @@ export function ShiftCard(props: ShiftCardProps): ReactElement {
   const { machine, dashboard, shift, rows, isScrollable } = props;
   const { isPhone, height } = useLayout();
   const [listHeight, setListHeight] = useState<number>();
-  const tabletRowHeight = isScrollable
-    ? getRowHeight(rows, listHeight ?? 0)
-    : touchTargets.large + spacing.sm;
-  const productIds = rows
-    .filter(({ phase }) => phase === "captured")
-    .map(({ interval }) => interval.productId);
-  const hasOtherProduct = productIds.some((productId) => productId !== machine.currentProductId);
+  const tabletRowHeight = isScrollable ? getRowHeight(rows, listHeight ?? 0) : STACKED_ROW_HEIGHT;
+  const productChangeIds = listProductChangeIds(rows, machine.currentProductId);
 
   function renderRow(row: IntervalSummary): ReactElement {
     return (
@@ -57,7 +53,7 @@ export function ShiftCard(props: ShiftCardProps): ReactElement {
         <IntervalRow
           row={row}
           targetOeePct={machine.targetOeePct}
-          isProductShown={hasOtherProduct}
+          isProductShown={productChangeIds.includes(row.interval.id)}
           minHeight={isPhone ? touchTargets.large : tabletRowHeight}
         />
         {row.breakdowns.map(({ breakdown, minutes }) => (

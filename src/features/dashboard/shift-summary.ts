@@ -47,3 +47,15 @@ export function summarizeShift(shift: ShiftDetail, nowMs: number): ShiftSummary 
   const dueIntervals = rows.filter(({ phase }) => phase === "due").map(({ interval }) => interval);
   return { rows, totals, figures: calculateOee(totals), dueIntervals };
 }
+
+/** The intervals in which a product's run begins. Empty if all made `currentProductId`. */
+export function listProductChangeIds(
+  rows: readonly IntervalSummary[],
+  currentProductId: string | undefined,
+): string[] {
+  const intervals = rows.filter(({ phase }) => phase === "captured").map((row) => row.interval);
+  if (intervals.every(({ productId }) => productId === currentProductId)) return [];
+  return intervals
+    .filter(({ productId }, index) => productId !== intervals[index - 1]?.productId)
+    .map(({ id }) => id);
+}

@@ -1,4 +1,5 @@
 import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
+import ChartColumnIcon from "@hugeicons/core-free-icons/ChartColumnIcon";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,7 @@ import type { ShiftDetail } from "@/store/dashboard-reads";
 import { useAppState } from "@/store/store-hooks";
 import { Card, CardAction } from "@/ui/card";
 import { Dot } from "@/ui/dot";
+import { Icon } from "@/ui/icon";
 import { Meter } from "@/ui/meter";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -33,7 +35,7 @@ export function TopLossesCard({ machineId, shift, totals }: TopLossesCardProps):
 
   function openPareto(): void {
     const day = shift.productionDay;
-    router.push(getEvaluationHref(machineId, { view: "pareto", periodKind: "day", day }));
+    router.navigate(getEvaluationHref(machineId, { view: "pareto", periodKind: "day", day }));
   }
 
   return (
@@ -46,12 +48,15 @@ export function TopLossesCard({ machineId, shift, totals }: TopLossesCardProps):
           onPress={openPareto}
         />
       }
-      style={styles.card}
+      style={styles.growing}
     >
       {losses.length === 0 && (
-        <Text variant="small" tone="secondary">
-          {t("dashboard.losses.empty")}
-        </Text>
+        <Column gap="sm" align="center" justify="center" style={styles.growing}>
+          <Icon icon={ChartColumnIcon} size="large" tone="secondary" />
+          <Text variant="small" tone="secondary" align="center">
+            {t("dashboard.losses.empty")}
+          </Text>
+        </Column>
       )}
       <Column gap="sm">
         {losses.map(({ reasonId, minutes }) => {
@@ -84,4 +89,4 @@ export function TopLossesCard({ machineId, shift, totals }: TopLossesCardProps):
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 }, name: { flex: 1 } });
+const styles = StyleSheet.create({ growing: { flexGrow: 1 }, name: { flex: 1 } });

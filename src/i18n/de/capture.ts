@@ -41,6 +41,7 @@ export const captureTexts: Translation<typeof english> = {
     inactive: "Nicht mehr in Gebrauch",
     minutes: "Minuten",
     breakdown: "Störung um {{time}}",
+    breakdownShare: "{{minutes}} von {{total}}",
     ongoingBreakdown: "Steht seit {{time}}",
   },
   note: {

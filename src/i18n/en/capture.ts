@@ -37,6 +37,7 @@ export const captureTexts = {
     inactive: "No longer in use",
     minutes: "Minutes",
     breakdown: "Breakdown at {{time}}",
+    breakdownShare: "{{minutes}} of {{total}}",
     ongoingBreakdown: "Stopped since {{time}}",
   },
   note: {
