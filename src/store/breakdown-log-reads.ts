@@ -11,6 +11,7 @@ import type { Breakdown } from "@/domain/day-record";
 import { createSuccess, type Result } from "@/domain/failure";
 import { MAX_BREAKDOWN_DAY_COUNT } from "@/domain/limits";
 import { filterByMachine, type Machine } from "@/domain/machine";
+import { getPeriod } from "@/domain/period";
 import { addDays, DAY_MIN, getMonth, listMonths, toLocalDay } from "@/domain/time";
 import { readDayIndex } from "@/storage/day-records";
 import { readBreakdownLog } from "@/storage/month-values";
@@ -30,6 +31,8 @@ export interface BreakdownLog {
   readonly nextMonth: string | null;
   readonly hasUnreadableDays: boolean;
 }
+
+const EMPTY_LOG: BreakdownLog = { entries: [], nextMonth: null, hasUnreadableDays: false };
 
 function intersectRanges(first: DayRange, second: DayRange): DayRange {
   return {
@@ -91,9 +94,9 @@ async function readLogMonth(
   const shifts = (await repository.shifts.readIfReadable()) ?? [];
   const reasons = await repository.lossReasons.read();
   const logRange = await readLogRange(context, machines, filter);
-  const monthStartDay = `${month ?? getMonth(logRange.lastDay)}-01`;
-  const monthEndDay = addDays(`${getMonth(addDays(monthStartDay, 31))}-01`, -1);
-  const range = intersectRanges(logRange, { firstDay: monthStartDay, lastDay: monthEndDay });
+  if (logRange.firstDay > logRange.lastDay) return EMPTY_LOG;
+  const period = getPeriod("month", month === undefined ? logRange.lastDay : `${month}-01`);
+  const range = intersectRanges(logRange, period);
 
   const entries: BreakdownLogEntry[] = [];
   let hasUnreadableDays = false;
@@ -106,7 +109,7 @@ async function readLogMonth(
     }
     hasUnreadableDays ||= candidates.hasUnreadableDays;
   }
-  const previousDay = addDays(monthStartDay, -1);
+  const previousDay = addDays(period.firstDay, -1);
   return {
     entries: entries.sort(compareLogEntries),
     nextMonth: previousDay >= logRange.firstDay ? getMonth(previousDay) : null,

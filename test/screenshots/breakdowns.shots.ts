@@ -91,6 +91,12 @@ defineShot({
 defineShot({ name: "breakdown-log", state: "full", url: "/breakdowns" });
 defineShot({ name: "breakdown-log-ongoing", state: "other", url: "/machines/mill-3/breakdowns" });
 defineShot({
+  name: "breakdown-log-empty",
+  state: "other",
+  url: "/breakdowns",
+  scenario: "fifty-machines",
+});
+defineShot({
   name: "breakdown-log-filtered",
   state: "other",
   url: "/machines/press-2/breakdowns?reasonId=press-2-jam&firstDay=2026-12-01&lastDay=2026-12-31",

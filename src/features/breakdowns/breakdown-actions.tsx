@@ -10,6 +10,7 @@ import type { Failure } from "@/domain/failure";
 import { deleteBreakdown } from "@/store/breakdown-commands";
 import { useAppStore } from "@/store/store-hooks";
 import { Button } from "@/ui/button";
+import { IconButton } from "@/ui/icon-button";
 import { Row } from "@/ui/stack";
 import { useToast } from "@/ui/toast";
 import { useConfirm } from "@/ui/use-confirm";
@@ -21,10 +22,15 @@ import { getBreakdownEditHref } from "./breakdown-hrefs";
 
 interface BreakdownActionsProps {
   readonly breakdown: Breakdown;
+  readonly onDeletingChange: (isDeleting: boolean) => void;
   readonly onDeleted: (() => void) | undefined;
 }
 
-export function BreakdownActions({ breakdown, onDeleted }: BreakdownActionsProps): ReactElement {
+export function BreakdownActions({
+  breakdown,
+  onDeletingChange,
+  onDeleted,
+}: BreakdownActionsProps): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
   const confirm = useConfirm();
@@ -41,8 +47,10 @@ export function BreakdownActions({ breakdown, onDeleted }: BreakdownActionsProps
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    onDeletingChange(true);
     const result = await deleteBreakdown(store, machineId, id);
     if (!result.ok) {
+      onDeletingChange(false);
       setFailure(result.failure);
       playHaptic("error");
       return;
@@ -56,24 +64,26 @@ export function BreakdownActions({ breakdown, onDeleted }: BreakdownActionsProps
       {failure !== undefined && <BreakdownFailureNotice machineId={machineId} failure={failure} />}
       <Row gap="sm" isWrapping>
         <Button
-          label={t("common.edit")}
-          icon={PencilEdit02Icon}
-          isExpanded
-          onPress={() => router.push(getBreakdownEditHref(breakdown))}
-        />
-        <Button
           label={t("breakdowns.detail.createAction")}
           icon={Task01Icon}
           isExpanded
           onPress={() => router.push({ pathname: "/actions/new", params: { machineId, reasonId } })}
         />
-        <Button
-          label={t("common.delete")}
-          icon={Delete02Icon}
-          variant="destructive"
-          isExpanded
-          onPress={submitDeletion}
-        />
+        <Row gap="sm" style={{ flexGrow: 1 }}>
+          <Button
+            label={t("common.edit")}
+            icon={PencilEdit02Icon}
+            isExpanded
+            onPress={() => router.push(getBreakdownEditHref(breakdown))}
+          />
+          <IconButton
+            label={t("common.delete")}
+            icon={Delete02Icon}
+            variant="outline"
+            tone="danger"
+            onPress={submitDeletion}
+          />
+        </Row>
       </Row>
     </>
   );

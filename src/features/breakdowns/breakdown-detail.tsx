@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -10,7 +10,6 @@ import { readBreakdownDetail } from "@/store/breakdown-allocation-reads";
 import { useMachine, useNowMs } from "@/store/store-hooks";
 import { usePhotoFileUri } from "@/store/use-photo-file-uri";
 import { useQuery } from "@/store/use-query";
-import { useLayout } from "@/theme/use-layout";
 import { Card } from "@/ui/card";
 import { Divider } from "@/ui/divider";
 import { Dot } from "@/ui/dot";
@@ -24,10 +23,12 @@ import { formatBreakdownTimes, formatLogDay } from "./breakdown-display";
 import type { BreakdownReference } from "./breakdown-hrefs";
 import { OngoingBreakdownNotice } from "./ongoing-breakdown-notice";
 import { PhotoGallery } from "./photo-gallery";
+import { useLatestValue } from "./use-latest-value";
+import { usePhotoTileSize } from "./use-photo-tile-size";
 import { useReasonLabel } from "./use-reason-label";
 
-// Two tiles fit a 360 dp phone, and three fit the detail pane of a tablet.
-const PHONE_TILE_SIZE = 142;
+const PHONE_COLUMN_COUNT = 2;
+// Three tiles fit the detail pane of a 1,280 dp tablet.
 const TABLET_TILE_SIZE = 184;
 
 interface BreakdownDetailProps {
@@ -40,10 +41,13 @@ export function BreakdownDetail({ reference, onDeleted }: BreakdownDetailProps):
   const { t } = useTranslation();
   const { machineId, id } = reference;
   const query = useQuery(readBreakdownDetail, { machineId, id }, useNowMs());
-  if (query.status === "failed") {
+  const detail = useLatestValue(query);
+  // The user's own deletion must not flash the not-found state before the screen closes.
+  const [isDeleting, setIsDeleting] = useState(false);
+  if (query.status === "failed" && !isDeleting) {
     return <FailureState failure={query.failure} onRetry={query.retry} />;
   }
-  if (query.status === "loading") {
+  if (query.status === "loading" || detail === undefined) {
     return (
       <SkeletonGroup>
         <SkeletonCard rowCount={4} />
@@ -52,7 +56,7 @@ export function BreakdownDetail({ reference, onDeleted }: BreakdownDetailProps):
     );
   }
 
-  const { breakdown, allocation } = query.value;
+  const { breakdown, allocation } = detail;
   return (
     <>
       {allocation.isOngoing && <OngoingBreakdownNotice machineId={machineId} hasLink={false} />}
@@ -60,7 +64,11 @@ export function BreakdownDetail({ reference, onDeleted }: BreakdownDetailProps):
         <Summary breakdown={breakdown} elapsedMin={allocation.elapsedMin} />
         <Divider />
         <Report breakdown={breakdown} />
-        <BreakdownActions breakdown={breakdown} onDeleted={onDeleted} />
+        <BreakdownActions
+          breakdown={breakdown}
+          onDeletingChange={setIsDeleting}
+          onDeleted={onDeleted}
+        />
       </Card>
       <Card title={t("breakdowns.allocation.title")} isFlush style={styles.lastCard}>
         <AllocationRows allocation={allocation} hasLinks />
@@ -109,7 +117,7 @@ function Summary({ breakdown, elapsedMin }: SummaryProps): ReactElement {
 function Report({ breakdown }: { readonly breakdown: Breakdown }): ReactElement {
   const { t } = useTranslation();
   const { formatDayTime } = useFormat();
-  const { isPhone } = useLayout();
+  const tileSize = usePhotoTileSize(PHONE_COLUMN_COUNT, TABLET_TILE_SIZE);
   const getFileUri = usePhotoFileUri();
   const { comment, photoUris, authorInitials, createdAt, updatedAt } = breakdown;
   const time = formatDayTime(createdAt);
@@ -126,10 +134,7 @@ function Report({ breakdown }: { readonly breakdown: Breakdown }): ReactElement 
         {comment || t("breakdowns.detail.noComment")}
       </Text>
       {photoUris.length > 0 && (
-        <PhotoGallery
-          fileUris={photoUris.map(getFileUri)}
-          tileSize={isPhone ? PHONE_TILE_SIZE : TABLET_TILE_SIZE}
-        />
+        <PhotoGallery fileUris={photoUris.map(getFileUri)} tileSize={tileSize} />
       )}
       <Text variant="small" tone="secondary">
         {history.filter(Boolean).join(" · ")}

@@ -9,7 +9,7 @@ import { parseCount } from "@/domain/typed-input";
 import type { BreakdownInput } from "@/store/breakdown-commands";
 import type { BreakdownSpan } from "@/store/breakdown-form-reads";
 
-const REASON_CHIP_COUNT = 4;
+const REASON_CHIP_COUNT = 3;
 
 export function createEmptyValues(
   id: string,

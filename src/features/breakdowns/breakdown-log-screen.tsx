@@ -19,7 +19,7 @@ import { OngoingBreakdownNotice } from "./ongoing-breakdown-notice";
 
 export function BreakdownLogScreen(params: LogParams): ReactElement {
   const { t } = useTranslation();
-  const { hasTwoPanes } = useLayout();
+  const { isPhone, hasTwoPanes } = useLayout();
   const machines = useAppState((state) => state.machines);
   const reasons = useAppState((state) => state.lossReasons);
   const [filter, setFilter] = useState(() => parseLogParams(params, reasons));
@@ -48,13 +48,15 @@ export function BreakdownLogScreen(params: LogParams): ReactElement {
   const baseFilter = { ...NO_BREAKDOWN_FILTER, machineId };
   const isFiltered = JSON.stringify(filter) !== JSON.stringify(baseFilter);
   const canAdd = (machine === undefined ? machines : [machine]).some(({ archived }) => !archived);
+  const newButton = canAdd && <NewBreakdownButton machineId={machineId} />;
   return (
     <Screen
       title={t("breakdowns.log.title")}
       subtitle={machine?.name}
       leading={machine === undefined ? undefined : "back"}
-      body="fixed"
-      actions={canAdd && <NewBreakdownButton machineId={machineId} />}
+      body={isPhone ? "list" : "fixed"}
+      actions={!isPhone && newButton}
+      floatingAction={isPhone && newButton}
     >
       {machineId !== null && !hasTwoPanes && (
         <OngoingBreakdownNotice machineId={machineId} hasLink={false} />

@@ -34,7 +34,7 @@ interface LogContentProps {
 export function LogContent({ filter, onClearFilter }: LogContentProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormat();
-  const { hasTwoPanes } = useLayout();
+  const { isPhone, hasTwoPanes } = useLayout();
   const { log, filterKey, failure, loadMore } = useBreakdownLog(filter);
   const [pressedEntry, setPressedEntry] = useState<BreakdownLogEntry>();
 
@@ -78,7 +78,7 @@ export function LogContent({ filter, onClearFilter }: LogContentProps): ReactEle
         <EmptyLog onClearFilter={onClearFilter} />
       ) : (
         <Row gap="lg" align="stretch" flex={1}>
-          <Card isFlush style={styles.list}>
+          <Card isFlush style={[styles.list, isPhone && styles.openEndedList]}>
             <LogList
               key={filterKey}
               entries={entries}
@@ -86,7 +86,7 @@ export function LogContent({ filter, onClearFilter }: LogContentProps): ReactEle
               hasMachineNames={filter.machineId === null}
               footer={progress}
               onPressEntry={openEntry}
-              onEndReached={loadMore}
+              onEndReached={nextMonth === null ? undefined : loadMore}
             />
           </Card>
           {hasTwoPanes && (
@@ -124,4 +124,9 @@ function EmptyLog({ onClearFilter }: Pick<LogContentProps, "onClearFilter">): Re
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 4 }, detail: { flex: 5 } });
+const styles = StyleSheet.create({
+  list: { flex: 4 },
+  // On a phone the list runs to the bottom edge, below the floating button.
+  openEndedList: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  detail: { flex: 5 },
+});

@@ -6,6 +6,8 @@ import type { BreakdownLogEntry } from "@/domain/breakdown-log";
 import { toLocalDay } from "@/domain/time";
 import { useFormat } from "@/i18n/use-format";
 import { useAppState } from "@/store/store-hooks";
+import { useLayout } from "@/theme/use-layout";
+import { FLOATING_ACTION_CLEARANCE } from "@/ui/screen";
 import { SectionHeader } from "@/ui/section-header";
 
 import { formatLogDay } from "./breakdown-display";
@@ -18,13 +20,14 @@ interface LogListProps {
   readonly hasMachineNames: boolean;
   readonly footer: ReactElement | null;
   readonly onPressEntry: (entry: BreakdownLogEntry) => void;
-  readonly onEndReached: () => void;
+  readonly onEndReached: (() => void) | undefined;
 }
 
 export function LogList(props: LogListProps): ReactElement {
   const { entries, selectedEntry, hasMachineNames, footer, onPressEntry, onEndReached } = props;
   const { t } = useTranslation();
   const format = useFormat();
+  const { isPhone } = useLayout();
   const today = useAppState((state) => toLocalDay(state.nowMs));
   const selectedKey = selectedEntry && getEntryKey(selectedEntry);
 
@@ -55,6 +58,7 @@ export function LogList(props: LogListProps): ReactElement {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
+      contentContainerStyle={{ paddingBottom: isPhone ? FLOATING_ACTION_CLEARANCE : 0 }}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAppState } from "@/store/store-hooks";
-import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
 import { OptionSheet } from "@/ui/option-sheet";
 
@@ -17,7 +16,6 @@ interface NewBreakdownButtonProps {
 
 export function NewBreakdownButton({ machineId }: NewBreakdownButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
   const machines = useAppState((state) => state.machines).filter(({ archived }) => !archived);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const onlyMachineId = machines.length === 1 ? machines[0]?.id : undefined;
@@ -34,7 +32,6 @@ export function NewBreakdownButton({ machineId }: NewBreakdownButtonProps): Reac
         icon={Add01Icon}
         variant="filled"
         size="large"
-        isExpanded={isPhone}
         onPress={() =>
           knownMachineId === undefined ? setIsSheetOpen(true) : openForm(knownMachineId)
         }

@@ -10,7 +10,6 @@ import { useServices } from "@/platform/services-context";
 import { usePhotoFileUri } from "@/store/use-photo-file-uri";
 import { useTheme } from "@/theme/theme-provider";
 import { radii, spacing } from "@/theme/tokens";
-import { useLayout } from "@/theme/use-layout";
 import { Card } from "@/ui/card";
 import { Icon } from "@/ui/icon";
 import { Notice } from "@/ui/notice";
@@ -19,9 +18,10 @@ import { Touchable } from "@/ui/touchable";
 
 import { PhotoGallery } from "./photo-gallery";
 import type { PhotoPicking } from "./use-photo-picking";
+import { usePhotoTileSize } from "./use-photo-tile-size";
 
-// Three tiles fit a 360 dp phone, and five fit one pane of a tablet.
-const PHONE_TILE_SIZE = 92;
+const PHONE_COLUMN_COUNT = 3;
+// Five tiles fit one pane of a 1,280 dp tablet.
 const TABLET_TILE_SIZE = 108;
 
 const SOURCES = [
@@ -39,7 +39,7 @@ export function PhotosCard({ photos, picking }: PhotosCardProps): ReactElement {
   const { colors } = useTheme();
   const { device } = useServices();
   const getFileUri = usePhotoFileUri();
-  const tileSize = useLayout().isPhone ? PHONE_TILE_SIZE : TABLET_TILE_SIZE;
+  const tileSize = usePhotoTileSize(PHONE_COLUMN_COUNT, TABLET_TILE_SIZE);
   const { problem } = picking;
   const isDenied = problem === "cameraDenied" || problem === "libraryDenied";
   const settingsAction = {

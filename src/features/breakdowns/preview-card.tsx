@@ -21,7 +21,11 @@ export function PreviewCard({ preview }: PreviewCardProps): ReactElement {
       ) : (
         <Column padding="lg" justify="center" style={{ flexGrow: 1 }}>
           <Text variant="small" tone="secondary" align="center">
-            {t("breakdowns.allocation.empty")}
+            {t(
+              preview?.status === "refused"
+                ? "breakdowns.allocation.refused"
+                : "breakdowns.allocation.empty",
+            )}
           </Text>
         </Column>
       )}

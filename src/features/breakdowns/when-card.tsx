@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import type { BreakdownFormValues } from "@/domain/breakdown-form-values";
 import { getProductionDayEndMs } from "@/domain/day-plan";
-import { MAX_BREAKDOWN_MIN } from "@/domain/limits";
+import type { Failure } from "@/domain/failure";
 import { getLocalEpochMs, toLocalDay, toMinuteOfDay } from "@/domain/time";
 import { useFormat } from "@/i18n/use-format";
 import { useMachineState, useNowMs } from "@/store/store-hooks";
@@ -15,21 +15,29 @@ import { Row } from "@/ui/stack";
 import { TextField } from "@/ui/text-field";
 import { TimeField } from "@/ui/time-field";
 
+import { BreakdownFailureNotice } from "./breakdown-failure-notice";
 import { getStartMs } from "./breakdown-form";
 import { resolveStartMs } from "./breakdown-times";
 
 const QUICK_DURATIONS_MIN = [5, 15, 30, 60];
+// More digits than the longest breakdown has, so that a typo is refused and not cut to a valid value.
+const MAX_DURATION_DIGIT_COUNT = 7;
 const MIN_FIELD_WIDTH = 132;
 
 interface WhenCardProps {
   readonly values: BreakdownFormValues;
   readonly onChange: (changes: Partial<BreakdownFormValues>) => void;
   readonly durationError: string | undefined;
-  /** Follows the fields, for a failure of the time span as a whole. */
-  readonly notice: ReactElement | undefined;
+  /** A failure of start and duration together, such as an overlap. */
+  readonly spanFailure: Failure | undefined;
 }
 
-export function WhenCard({ values, onChange, durationError, notice }: WhenCardProps): ReactElement {
+export function WhenCard({
+  values,
+  onChange,
+  durationError,
+  spanFailure,
+}: WhenCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nowMs = useNowMs();
@@ -78,7 +86,7 @@ export function WhenCard({ values, onChange, durationError, notice }: WhenCardPr
           placeholder={values.isOngoing ? t("breakdowns.stillStopped") : undefined}
           suffix={values.isOngoing ? undefined : t("breakdowns.form.minuteUnit")}
           inputMode="numeric"
-          maxLength={String(MAX_BREAKDOWN_MIN).length}
+          maxLength={MAX_DURATION_DIGIT_COUNT}
           error={durationError}
           onChangeText={(durationText) => onChange({ durationText, isOngoing: false })}
           style={styles.field}
@@ -99,7 +107,9 @@ export function WhenCard({ values, onChange, durationError, notice }: WhenCardPr
           onPress={() => onChange({ isOngoing: !values.isOngoing })}
         />
       </Row>
-      {notice}
+      {spanFailure !== undefined && (
+        <BreakdownFailureNotice machineId={values.machineId} failure={spanFailure} />
+      )}
     </Card>
   );
 }

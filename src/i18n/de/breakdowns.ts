@@ -39,6 +39,7 @@ export const breakdownsTexts: Translation<typeof english> = {
     initials: "Ihr Kürzel",
     saved: "Störung gespeichert",
     notSaved: "Nicht gespeichert",
+    checkFields: "Nicht gespeichert. Prüfen Sie die markierten Felder.",
     recovered: "Ihre Eingabe zur Störung ist wieder da. Sie ist noch nicht gespeichert.",
     noReasonTitle: "Noch kein Verlustgrund",
     noReasonMessage:
@@ -51,6 +52,7 @@ export const breakdownsTexts: Translation<typeof english> = {
     previewTitle: "Minuten zählen zu",
     title: "Minuten gezählt in",
     empty: "Wählen Sie eine Dauer, um zu sehen, welche Intervalle die Minuten erhalten.",
+    refused: "Ändern Sie Beginn oder Dauer, um die Intervalle zu sehen.",
     ongoing: "Die Minuten zählen weiter, bis die Maschine wieder läuft.",
     more_one: "{{count}} weiteres Intervall",
     more_other: "{{count}} weitere Intervalle",

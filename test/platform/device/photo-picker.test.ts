@@ -150,3 +150,12 @@ test.each([
 
   expect(await devicePhotoPicker.getPendingPhotos()).toEqual([]);
 });
+
+test("discardPhotos removes the temporary files of picked photos", async () => {
+  picker.launchImageLibraryAsync.mockResolvedValue(buildPickerResult("800x600", "600x800"));
+  await devicePhotoPicker.pickPhotos("library", 5);
+
+  await devicePhotoPicker.discardPhotos(listFileUris(Paths.cache));
+
+  expect(readCacheFiles()).toEqual([]);
+});
