@@ -32,6 +32,8 @@ export interface PlantSums extends PeriodSums {
 
 export interface ShiftResult extends Omit<PlantSums, "dueCount"> {
   readonly shiftName: string;
+  /** In descending order of lost time. */
+  readonly machineTotals: readonly MachineTotals[];
 }
 
 /** The minutes of one reason of one machine. */
@@ -81,7 +83,7 @@ export function getLostMin(totals: OeeTotals): number {
   return totals.plannedMin - calculateTimeSplit(totals).productiveMin;
 }
 
-export function rankByLostTime<Item extends PeriodSums>(items: readonly Item[]): Item[] {
+export function rankByLostTime<Item extends MachineTotals>(items: readonly Item[]): Item[] {
   return [...items].sort((first, second) => getLostMin(second.totals) - getLostMin(first.totals));
 }
 
@@ -97,13 +99,13 @@ export function compareShifts(
       return { shiftName, machine, totals };
     });
   });
-  return [...groupBy(shiftSums, ({ shiftName }) => shiftName)]
-    .map(([shiftName, sumsList]) => ({
-      shiftName,
-      totals: sumMachineTotals(sumsList.map(({ totals }) => totals)),
-      targetOeePct: getPlantTargetPct(sumsList),
-    }))
-    .filter(({ totals }) => totals.capturedCount > 0);
+  const capturedSums = shiftSums.filter(({ totals }) => totals.capturedCount > 0);
+  return [...groupBy(capturedSums, ({ shiftName }) => shiftName)].map(([shiftName, sumsList]) => ({
+    shiftName,
+    totals: sumMachineTotals(sumsList.map(({ totals }) => totals)),
+    targetOeePct: getPlantTargetPct(sumsList),
+    machineTotals: rankByLostTime(sumsList),
+  }));
 }
 
 /** In descending order of minutes. */

@@ -41,6 +41,12 @@ defineShot({
   url: `${LAST_WEEK_URL}&view=pareto`,
   steps: ({ page }) => page.getByRole("button", { name: /^1\. / }).click(),
 });
+defineShot({
+  name: "plant-shift-sheet",
+  state: "other",
+  url: LAST_WEEK_URL,
+  steps: ({ page }) => page.getByRole("button", { name: /^Early shift/ }).click(),
+});
 defineShot({ name: "plant-empty", state: "other", url: "/evaluation?day=2020-01-01" });
 defineShot({
   name: "plant-fifty-machines",

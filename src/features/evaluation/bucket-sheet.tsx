@@ -6,16 +6,14 @@ import type { ReactElement } from "react";
 import type { Interval } from "@/domain/day-record";
 import type { Bucket } from "@/domain/evaluation";
 import type { Period } from "@/domain/period";
-import { getTargetPcs } from "@/domain/totals";
 import { getCaptureHref } from "@/features/capture/capture-href";
 import { Button } from "@/ui/button";
-import { FigureTiles } from "@/ui/figure-tiles";
 import { IconButton } from "@/ui/icon-button";
 import { Notice } from "@/ui/notice";
 import { Sheet } from "@/ui/sheet";
 import { Row } from "@/ui/stack";
 
-import { getGoodPiecesTile, listOeeTiles } from "./evaluation-tiles";
+import { BucketFigures } from "./bucket-figures";
 import { IntervalRows } from "./interval-rows";
 import { formatBucket, formatCoverage } from "./period-labels";
 import { updateSelection } from "./update-selection";
@@ -107,13 +105,7 @@ export function BucketSheet({
       }
     >
       {state === "captured" ? (
-        <FigureTiles
-          columnCount={2}
-          tiles={[
-            ...listOeeTiles({ totals, targetOeePct }, display),
-            getGoodPiecesTile(totals.goodPcs, getTargetPcs(totals, targetOeePct), display),
-          ]}
-        />
+        <BucketFigures totals={totals} targetOeePct={targetOeePct} />
       ) : (
         <Notice
           tone={state === "due" || state === "unreadable" ? "warning" : "neutral"}

@@ -94,7 +94,7 @@ export function EvaluationFrame({
           {periodControls}
           <Row justify="space-between" style={styles.details}>
             <Text variant="small" tone="secondary" style={styles.detailText}>
-              {details.filter(Boolean).join(" · ")}
+              {[selection.filter.shiftName, ...details].filter(Boolean).join(" · ")}
             </Text>
             <OeeInfoButton />
           </Row>

@@ -43,8 +43,10 @@ export function listOeeTiles(
       previous && previousOee !== null
         ? t(`evaluation.valueBefore.${previous.kind}`, { value: format.formatPercent(previousOee) })
         : t("common.target", { value: format.formatPercent(targetOeePct / 100, 0) }),
-    availability: t("evaluation.stoppedTime", { duration: format.formatDuration(downMin) }),
-    performance: t("evaluation.slowTime", { duration: format.formatDuration(performanceLossMin) }),
+    availability: t("evaluation.stoppedTime", { duration: formatShortDuration(downMin, format) }),
+    performance: t("evaluation.slowTime", {
+      duration: formatShortDuration(performanceLossMin, format),
+    }),
     quality: t("evaluation.scrapCount", { pieces: format.formatInteger(totals.scrapPcs) }),
   };
   const getTile = (name: keyof typeof captions): FigureTile => ({

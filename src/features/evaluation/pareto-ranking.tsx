@@ -13,6 +13,9 @@ import { Touchable } from "@/ui/touchable";
 import { describeParetoEntry, type ParetoEntry } from "./pareto-entries";
 import { useDisplayContext } from "./use-display-context";
 
+/** Fewer rows would become too tall if they filled the pane. */
+const MIN_FILLING_ROW_COUNT = 6;
+
 interface ParetoRankingProps {
   readonly entries: readonly ParetoEntry[];
   readonly unexplainedMin: number;
@@ -52,7 +55,11 @@ export function ParetoRanking({
       {hasTwoPanes ? (
         // The list takes the chart's height and scrolls within it.
         <View style={styles.growing}>
-          <ScrollView nestedScrollEnabled style={StyleSheet.absoluteFill}>
+          <ScrollView
+            nestedScrollEnabled
+            style={StyleSheet.absoluteFill}
+            contentContainerStyle={entries.length >= MIN_FILLING_ROW_COUNT && styles.growing}
+          >
             {rows}
           </ScrollView>
         </View>
@@ -108,6 +115,7 @@ const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   row: {
     flexDirection: "row",
+    flexGrow: 1,
     alignItems: "center",
     gap: spacing.sm,
     minHeight: touchTargets.large,

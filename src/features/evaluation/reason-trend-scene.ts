@@ -28,7 +28,7 @@ export function buildReasonTrendScene(
   const ticks = tickValues.map((value) => ({ value, label: format.formatInteger(value) }));
   const x = getValueAxisWidth(ticks);
   const height = size.height - spacing.sm - BAND_AXIS_HEIGHT;
-  const plot = { x, y: spacing.sm, width: size.width - x, height };
+  const plot = { x, y: spacing.sm, width: size.width - x - spacing.xs, height };
   const scale = createValueScale(Math.max(...tickValues), plot);
   const columnCount = countColumns(buckets);
   const columns = buckets.map((bucket, index) => ({

@@ -36,7 +36,7 @@ interface Column {
   readonly band: Band;
 }
 
-/** The most precise text that fits `maxWidth` for any OEE, so that all bars read alike. */
+/** The most precise text that fits `maxWidth` for a two-digit OEE, so that all bars read alike. */
 function formatBarValue(oee: number, maxWidth: number, { format }: DisplayContext): string | null {
   const candidates = [
     (ratio: number) => format.formatPercent(ratio),
@@ -59,7 +59,7 @@ function buildOeeBar(
   const bar = buildBar(box, colors[getOeeTone(oee, targetOeePct)].fill);
   const text = formatBarValue(oee, box.width, display);
   if (text === null) return [bar];
-  if (box.height < INNER_LABEL_HEIGHT + spacing.sm) {
+  if (box.height < INNER_LABEL_HEIGHT + spacing.sm || estimateTextWidth(text) > box.width) {
     return [bar, buildBarLabel(box, text, colors.textPrimary)];
   }
   const y = box.y + INNER_LABEL_HEIGHT;
@@ -136,7 +136,7 @@ export function buildTrendScene(
   const { format, colors } = display;
   const ticks = OEE_TICKS.map((value) => ({ value, label: format.formatPercent(value, 0) }));
   const x = getValueAxisWidth(ticks);
-  const width = size.width - x;
+  const width = size.width - x - spacing.xs;
   const pieceHeight = size.height * PIECE_PLOT_RATIO;
   const piecePlot = {
     x,

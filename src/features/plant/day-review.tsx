@@ -1,11 +1,10 @@
 import { router } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { isActionOverdue } from "@/domain/action";
-import { NO_BREAKDOWN_FILTER } from "@/domain/breakdown-log";
-import type { Failure } from "@/domain/failure";
+import { type BreakdownLogEntry, NO_BREAKDOWN_FILTER } from "@/domain/breakdown-log";
+import { getElapsedMin } from "@/domain/breakdown-split";
 import type { MachineLoss } from "@/domain/plant";
 import { toLocalDay } from "@/domain/time";
 import { getActionHref } from "@/features/actions/action-href";
@@ -14,18 +13,13 @@ import { getBreakdownHref } from "@/features/breakdowns/breakdown-hrefs";
 import { LogRow } from "@/features/breakdowns/log-row";
 import { useBreakdownLog } from "@/features/breakdowns/use-breakdown-log";
 import type { Selection } from "@/features/evaluation/selection";
-import { useFailureText } from "@/features/failures/use-failure-text";
 import { useNowMs } from "@/store/store-hooks";
-import { spacing } from "@/theme/tokens";
-import { useLayout } from "@/theme/use-layout";
-import { Card } from "@/ui/card";
-import { Notice } from "@/ui/notice";
-import { Skeleton, SkeletonGroup } from "@/ui/skeleton";
-import { Text } from "@/ui/text";
+import { TwoPane } from "@/ui/two-pane";
 
-import { ExpandableRows } from "./expandable-rows";
 import { MachineLossRow } from "./machine-loss-row";
 import { openMachine } from "./open-machine";
+import { START_PANE_RATIO } from "./pane-ratio";
+import { ReviewCard } from "./review-card";
 import { useActiveActions } from "./use-active-actions";
 
 const LARGEST_LOSS_COUNT = 3;
@@ -40,31 +34,39 @@ interface DayReviewProps {
 /** The agenda of a morning meeting: a day's largest losses and breakdowns, and overdue actions. */
 export function DayReview({ selection, machineLosses }: DayReviewProps): ReactElement {
   const { t } = useTranslation();
-  const { hasTwoPanes } = useLayout();
   return (
-    <View style={[styles.cards, hasTwoPanes && styles.row]}>
-      <ReviewCard
-        title={t("plant.largestLosses")}
-        emptyText={t("plant.noLosses")}
-        items={machineLosses.slice(0, LARGEST_LOSS_COUNT)}
-        collapsedCount={LARGEST_LOSS_COUNT}
-        renderItem={(loss, index) => (
-          <MachineLossRow
-            key={`${loss.machine.id}/${loss.reason.id}`}
-            loss={loss}
-            hasDivider={index > 0}
-            onPress={() => openMachine(loss.machine.id, { ...selection, view: "pareto" })}
+    <TwoPane
+      startRatio={START_PANE_RATIO}
+      start={
+        <>
+          <ReviewCard
+            title={t("plant.largestLosses")}
+            emptyText={t("plant.noLosses")}
+            items={machineLosses.slice(0, LARGEST_LOSS_COUNT)}
+            collapsedCount={LARGEST_LOSS_COUNT}
+            renderItem={(loss, index) => (
+              <MachineLossRow
+                key={`${loss.machine.id}/${loss.reason.id}`}
+                loss={loss}
+                hasDivider={index > 0}
+                onPress={() => openMachine(loss.machine.id, { ...selection, view: "pareto" })}
+              />
+            )}
           />
-        )}
-      />
-      <BreakdownsCard key={selection.day} day={selection.day} />
-      <OverdueActionsCard />
-    </View>
+          <OverdueActionsCard />
+        </>
+      }
+      end={<BreakdownsCard key={selection.day} day={selection.day} />}
+    />
   );
 }
 
+/** The longest first. */
 function BreakdownsCard({ day }: { readonly day: string }): ReactElement {
   const { t } = useTranslation();
+  const nowMs = useNowMs();
+  const getDurationMin = ({ breakdown }: BreakdownLogEntry): number =>
+    getElapsedMin(breakdown, nowMs);
   const { log, failure, loadMore } = useBreakdownLog({
     ...NO_BREAKDOWN_FILTER,
     firstDay: day,
@@ -74,7 +76,11 @@ function BreakdownsCard({ day }: { readonly day: string }): ReactElement {
     <ReviewCard
       title={t("evaluation.breakdowns")}
       emptyText={t("plant.noBreakdowns")}
-      items={log?.entries}
+      items={
+        log &&
+        [...log.entries].sort((first, second) => getDurationMin(second) - getDurationMin(first))
+      }
+      collapsedCount={COLLAPSED_ROW_COUNT}
       failed={failure && { failure, retry: loadMore }}
       renderItem={(entry, index) => (
         <LogRow
@@ -100,6 +106,7 @@ function OverdueActionsCard(): ReactElement {
       title={t("plant.overdueActions")}
       emptyText={t("plant.noOverdueActions")}
       items={actions?.filter((action) => isActionOverdue(action, today))}
+      collapsedCount={COLLAPSED_ROW_COUNT}
       failed={query.status === "failed" ? query : undefined}
       renderItem={(action, index) => (
         <ActionRow
@@ -112,70 +119,3 @@ function OverdueActionsCard(): ReactElement {
     />
   );
 }
-
-interface ReviewCardProps<Item> {
-  readonly title: string;
-  readonly emptyText: string;
-  /** `undefined` while they load. */
-  readonly items: readonly Item[] | undefined;
-  readonly failed?: { readonly failure: Failure; readonly retry: () => void };
-  readonly collapsedCount?: number;
-  readonly renderItem: (item: Item, index: number) => ReactNode;
-}
-
-function ReviewCard<Item>({
-  title,
-  emptyText,
-  items,
-  failed,
-  collapsedCount = COLLAPSED_ROW_COUNT,
-  renderItem,
-}: ReviewCardProps<Item>): ReactElement {
-  const { t } = useTranslation();
-  const { describeFailure } = useFailureText();
-  const { hasTwoPanes } = useLayout();
-
-  function renderContent(): ReactElement {
-    if (failed) {
-      const action = { label: t("common.retry"), onPress: failed.retry };
-      return (
-        <Notice isFlush tone="danger" message={describeFailure(failed.failure)} action={action} />
-      );
-    }
-    if (items === undefined) {
-      return (
-        <SkeletonGroup style={styles.padded}>
-          <Skeleton width="60%" />
-          <Skeleton width="40%" />
-        </SkeletonGroup>
-      );
-    }
-    if (items.length === 0) {
-      return (
-        <Text variant="small" tone="secondary" style={styles.padded}>
-          {emptyText}
-        </Text>
-      );
-    }
-    return (
-      <ExpandableRows
-        items={items}
-        collapsedCount={collapsedCount}
-        renderItems={(visibleItems) => visibleItems.map(renderItem)}
-      />
-    );
-  }
-
-  return (
-    <Card title={title} isFlush style={hasTwoPanes && styles.column}>
-      {renderContent()}
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  cards: { gap: spacing.lg },
-  row: { flexDirection: "row" },
-  column: { flex: 1 },
-  padded: { padding: spacing.lg },
-});

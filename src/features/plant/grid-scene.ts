@@ -98,8 +98,7 @@ function buildName(name: string, row: Box, isBeside: boolean, { colors }: Displa
     ? wrapText(name, NAME_WIDTH - spacing.sm)
     : [truncateText(name, row.width)];
   const centeredY = row.y + (row.height - (lines.length - 1) * CHART_LINE_HEIGHT) / 2;
-  const firstY =
-    (isBeside ? centeredY : row.y + CHART_LINE_HEIGHT / 2 + spacing.xxs) + BASELINE_OFFSET;
+  const firstY = (isBeside ? centeredY : row.y + CHART_LINE_HEIGHT / 2) + BASELINE_OFFSET;
   return lines.map((text, index) => ({
     kind: "text",
     text,
@@ -120,11 +119,12 @@ export function buildGridScene(
 ): ChartScene {
   const isNameBeside = size.width >= MIN_SIDE_NAME_GRID_WIDTH;
   const x = isNameBeside ? NAME_WIDTH : 0;
-  const plot = { x, y: -spacing.sm, width: size.width - x, height: 0 };
+  const plot = { x, y: -spacing.sm, width: size.width - x - spacing.xxs, height: 0 };
   const columnWidth = plot.width / labels.length;
   const gap = columnWidth >= MIN_CELL_TARGET_WIDTH ? spacing.xs : spacing.xxs;
   const rowHeight = (size.height - BAND_AXIS_HEIGHT) / results.length;
-  const cellTop = isNameBeside ? gap / 2 : CHART_LINE_HEIGHT + spacing.xs;
+  const cellTop = isNameBeside ? gap / 2 : CHART_LINE_HEIGHT + spacing.xxs;
+  const cellHeight = rowHeight - cellTop - (isNameBeside ? gap / 2 : spacing.sm);
   const axisLabels = labels.map((text, index) => ({
     text,
     ...getBand(plot, labels.length, index),
@@ -155,7 +155,7 @@ export function buildGridScene(
         x: band.x + gap / 2,
         y: row.y + cellTop,
         width: band.width - gap,
-        height: rowHeight - cellTop - gap / 2,
+        height: cellHeight,
       };
       shapes.push(...buildCell(bucket, box, machine.targetOeePct, display));
       if (!hasCellTargets) continue;

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { splitIntoChunks } from "@/domain/collection";
 import type { Period } from "@/domain/period";
@@ -10,9 +10,7 @@ import { Chart } from "@/ui/charts/chart";
 import { Divider } from "@/ui/divider";
 import { Column, Row } from "@/ui/stack";
 
-import { ExpandableRows } from "./expandable-rows";
 import { buildGridScene, getGridColumns, getGridHeight, getGridKey } from "./grid-scene";
-import { COLLAPSED_MACHINE_COUNT } from "./machine-ranking-card";
 
 // Android draws each SVG into one bitmap, so a long grid is split. Each part repeats the axis.
 const ROWS_PER_CHART = 10;
@@ -20,11 +18,17 @@ const ROWS_PER_CHART = 10;
 interface MachineGridCardProps {
   readonly period: Period;
   readonly results: readonly MachineResult[];
+  readonly footer: ReactNode;
   /** Receives the day or month of the tapped cell, or else `period`. */
   readonly onSelect: (machineId: string, period: Period) => void;
 }
 
-export function MachineGridCard({ period, results, onSelect }: MachineGridCardProps): ReactElement {
+export function MachineGridCard({
+  period,
+  results,
+  footer,
+  onSelect,
+}: MachineGridCardProps): ReactElement {
   const display = useDisplayContext();
   const { t, format } = display;
   const title = t(`plant.grid.${period.kind}`);
@@ -38,10 +42,10 @@ export function MachineGridCard({ period, results, onSelect }: MachineGridCardPr
     onSelect(machineId, range === undefined || range.kind === "hours" ? period : range);
   }
 
-  function renderCharts(visibleResults: readonly MachineResult[]): ReactElement {
-    return (
-      <Column gap="lg" padding="lg">
-        {splitIntoChunks(visibleResults, ROWS_PER_CHART).map((chunk, index) => (
+  return (
+    <Card title={title} subtitle={t("plant.grid.subtitle")} isFlush style={{ flexGrow: 1 }}>
+      <Column gap="lg" padding="lg" style={{ flexGrow: 1 }}>
+        {splitIntoChunks(results, ROWS_PER_CHART).map((chunk, index) => (
           <Chart
             key={index}
             label={title}
@@ -51,16 +55,7 @@ export function MachineGridCard({ period, results, onSelect }: MachineGridCardPr
           />
         ))}
       </Column>
-    );
-  }
-
-  return (
-    <Card title={title} subtitle={t("plant.grid.subtitle")} isFlush>
-      <ExpandableRows
-        items={results}
-        collapsedCount={COLLAPSED_MACHINE_COUNT}
-        renderItems={renderCharts}
-      />
+      {footer}
       <Divider />
       <Row padding="lg">
         <TrendLegend states={results.flatMap(({ buckets }) => buckets.map(({ state }) => state))} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { getLostMin, type MachineResult } from "@/domain/plant";
@@ -12,17 +12,19 @@ import { SplitBar } from "@/ui/split-bar";
 import { Row } from "@/ui/stack";
 
 import { ComparisonRow } from "./comparison-row";
-import { ExpandableRows } from "./expandable-rows";
-
-export const COLLAPSED_MACHINE_COUNT = 8;
 
 interface MachineRankingCardProps {
   /** In descending order of lost time. */
   readonly results: readonly MachineResult[];
+  readonly footer: ReactNode;
   readonly onSelect: (machineId: string) => void;
 }
 
-export function MachineRankingCard({ results, onSelect }: MachineRankingCardProps): ReactElement {
+export function MachineRankingCard({
+  results,
+  footer,
+  onSelect,
+}: MachineRankingCardProps): ReactElement {
   const { t, colors } = useDisplayContext();
   // At least 1, so that a plant without any loss divides by no zero.
   const maxLostMin = Math.max(1, ...results.map(({ totals }) => getLostMin(totals)));
@@ -51,12 +53,9 @@ export function MachineRankingCard({ results, onSelect }: MachineRankingCardProp
   }
 
   return (
-    <Card title={t("plant.ranking")} isFlush>
-      <ExpandableRows
-        items={results}
-        collapsedCount={COLLAPSED_MACHINE_COUNT}
-        renderItems={(visibleResults) => visibleResults.map(renderRow)}
-      />
+    <Card title={t("plant.ranking")} isFlush style={{ flexGrow: 1 }}>
+      {results.map(renderRow)}
+      {footer}
       <Divider />
       <Row padding="lg">
         <Legend items={legendItems} />

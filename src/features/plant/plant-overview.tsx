@@ -7,7 +7,6 @@ import {
   type MachineLoss,
   type MachineResult,
   type PlantSums,
-  rankByLostTime,
   sumMachineTotals,
 } from "@/domain/plant";
 import { getTargetPcs } from "@/domain/totals";
@@ -25,13 +24,10 @@ import { FigureTiles } from "@/ui/figure-tiles";
 import { TwoPane } from "@/ui/two-pane";
 
 import { DayReview } from "./day-review";
-import { MachineGridCard } from "./machine-grid-card";
-import { MachineRankingCard } from "./machine-ranking-card";
-import { openMachine } from "./open-machine";
+import { MachineComparison } from "./machine-comparison";
+import { START_PANE_RATIO } from "./pane-ratio";
 import { ShiftComparisonCard } from "./shift-comparison-card";
 import { usePlantData } from "./use-plant-data";
-
-const RANKING_PANE_RATIO = 0.36;
 
 interface PlantOverviewProps {
   readonly selection: Selection;
@@ -66,7 +62,6 @@ export function PlantOverview({
     0,
   );
 
-  const ranking = rankByLostTime(results);
   const isFiltered = filter.shiftName !== undefined;
   const shiftResults = isFiltered ? [] : compareShifts(results, shifts);
   return (
@@ -77,34 +72,17 @@ export function PlantOverview({
       {period.kind === "day" && !isFiltered && (
         <DayReview selection={selection} machineLosses={machineLosses} />
       )}
-      <TwoPane
-        startRatio={RANKING_PANE_RATIO}
-        start={
-          <MachineRankingCard
-            results={ranking}
-            onSelect={(machineId) => openMachine(machineId, selection)}
-          />
-        }
-        end={
-          <MachineGridCard
-            period={period}
-            results={ranking}
-            onSelect={(machineId, cellPeriod) =>
-              openMachine(machineId, { ...selection, period: cellPeriod, day: cellPeriod.firstDay })
-            }
-          />
-        }
-      />
+      <MachineComparison selection={selection} results={results} />
       {isPhone && (
         <FigureTiles
           tiles={[...factorTiles, getGoodPiecesTile(totals.goodPcs, targetPcs, display)]}
         />
       )}
-      {shiftResults.length > 1 ? (
+      {shiftResults.length > 0 ? (
         <TwoPane
-          startRatio={RANKING_PANE_RATIO}
+          startRatio={START_PANE_RATIO}
           start={<TimeSplitCard totals={totals} />}
-          end={<ShiftComparisonCard shifts={shiftResults} />}
+          end={<ShiftComparisonCard selection={selection} shifts={shiftResults} />}
         />
       ) : (
         <TimeSplitCard totals={totals} />

@@ -18,7 +18,7 @@ export const evaluationTexts = {
     year: "{{value}} the year before",
   },
   stoppedTime: "{{duration}} stopped",
-  slowTime: "{{duration}} lost to slow running",
+  slowTime: "{{duration}} slow",
   goodCount: "{{pieces}} good",
   scrapCount: "{{pieces}} scrap",
   timeSplit: "Where the time went",

@@ -74,6 +74,15 @@ test("a grid cell opens its machine on its day", async () => {
   });
 });
 
+test("a machine in a shift's sheet opens with that shift", async () => {
+  const app = await renderApp({ services: await createPlant(), url: "/evaluation" });
+
+  await pressButton(/^Early shift, /);
+  await pressButton(/^Lathe, 30 min lost/);
+
+  expect(app.getSearchParams()).toMatchObject({ machineId: "lathe", shiftName: "Early shift" });
+});
+
 test("one tap shows the last finished day with its losses and breakdowns", async () => {
   await renderApp({ services: await createPlant(), url: "/evaluation" });
 
