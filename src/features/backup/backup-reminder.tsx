@@ -1,4 +1,4 @@
-import DatabaseExportIcon from "@hugeicons/core-free-icons/DatabaseExportIcon";
+import Upload04Icon from "@hugeicons/core-free-icons/Upload04Icon";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,7 +16,7 @@ export function BackupReminder(): ReactElement | null {
   return (
     <Notice
       tone="neutral"
-      icon={DatabaseExportIcon}
+      icon={Upload04Icon}
       title={lastBackupText}
       message={t("backup.status.reminder")}
       action={{ label: t("backup.status.action"), onPress: () => router.push("/settings/backup") }}

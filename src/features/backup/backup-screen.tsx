@@ -1,6 +1,6 @@
-import DatabaseExportIcon from "@hugeicons/core-free-icons/DatabaseExportIcon";
 import Share08Icon from "@hugeicons/core-free-icons/Share08Icon";
 import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
+import Upload04Icon from "@hugeicons/core-free-icons/Upload04Icon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -36,7 +36,7 @@ export function BackupScreen(): ReactElement {
     return (
       <Screen {...header} leading="back">
         <EmptyState
-          icon={DatabaseExportIcon}
+          icon={Upload04Icon}
           title={t("backup.create.nothingTitle")}
           message={t("backup.create.nothingMessage")}
         />
@@ -47,14 +47,14 @@ export function BackupScreen(): ReactElement {
   const statusState =
     backup === undefined ? (
       <EmptyState
-        icon={DatabaseExportIcon}
+        icon={Upload04Icon}
         tone={isOverdue ? "warning" : "neutral"}
         title={lastBackupText}
         message={t("backup.create.explanation")}
       />
     ) : (
       <EmptyState
-        icon={DatabaseExportIcon}
+        icon={Upload04Icon}
         tone="success"
         title={t("backup.create.created")}
         message={t("backup.create.checkCopy")}
@@ -76,7 +76,7 @@ export function BackupScreen(): ReactElement {
         <Button
           variant="filled"
           size="large"
-          icon={DatabaseExportIcon}
+          icon={Upload04Icon}
           label={t("backup.create.action")}
           isExpanded={isPhone}
           isBusy={isBusy}

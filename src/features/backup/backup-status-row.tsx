@@ -1,4 +1,4 @@
-import DatabaseExportIcon from "@hugeicons/core-free-icons/DatabaseExportIcon";
+import Upload04Icon from "@hugeicons/core-free-icons/Upload04Icon";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,7 +18,7 @@ export function BackupStatusRow({ hasDivider }: BackupStatusRowProps): ReactElem
   const lastBackupText = useLastBackupText();
   return (
     <ListRow
-      icon={DatabaseExportIcon}
+      icon={Upload04Icon}
       title={t("backup.title")}
       subtitle={lastBackupText}
       trailing={isOverdue && <Badge label={t("common.due")} tone="warning" />}

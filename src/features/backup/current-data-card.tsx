@@ -1,4 +1,4 @@
-import DatabaseExportIcon from "@hugeicons/core-free-icons/DatabaseExportIcon";
+import Upload04Icon from "@hugeicons/core-free-icons/Upload04Icon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -52,7 +52,7 @@ export function CurrentDataCard(): ReactElement {
       {canBackUp && (
         <Button
           size="large"
-          icon={DatabaseExportIcon}
+          icon={Upload04Icon}
           label={t("backup.current.backUpFirst")}
           isBusy={isBusy}
           onPress={startBackup}

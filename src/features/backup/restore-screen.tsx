@@ -1,5 +1,5 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
-import DatabaseImportIcon from "@hugeicons/core-free-icons/DatabaseImportIcon";
+import Download04Icon from "@hugeicons/core-free-icons/Download04Icon";
 import FolderOpenIcon from "@hugeicons/core-free-icons/FolderOpenIcon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,7 +32,7 @@ export function RestoreScreen(): ReactElement {
     const prompt =
       failure === undefined
         ? ({
-            icon: DatabaseImportIcon,
+            icon: Download04Icon,
             title: t("backup.restore.chooseTitle"),
             message: t("backup.restore.chooseMessage"),
           } as const)
@@ -66,7 +66,7 @@ export function RestoreScreen(): ReactElement {
         <Button
           variant="filled"
           size="large"
-          icon={DatabaseImportIcon}
+          icon={Download04Icon}
           label={t("backup.restore.action")}
           isExpanded={isPhone}
           onPress={() => startRestore(backup)}

@@ -1,5 +1,5 @@
-import DatabaseRestoreIcon from "@hugeicons/core-free-icons/DatabaseRestoreIcon";
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
+import Download04Icon from "@hugeicons/core-free-icons/Download04Icon";
 import FileExportIcon from "@hugeicons/core-free-icons/FileExportIcon";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -21,7 +21,7 @@ export function DataCard(): ReactElement {
       />
       <BackupStatusRow hasDivider />
       <ListRow
-        icon={DatabaseRestoreIcon}
+        icon={Download04Icon}
         title={t("settings.restore.title")}
         subtitle={t("settings.restore.description")}
         hasDivider

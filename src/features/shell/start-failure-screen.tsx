@@ -1,6 +1,6 @@
-import DatabaseExportIcon from "@hugeicons/core-free-icons/DatabaseExportIcon";
-import DatabaseImportIcon from "@hugeicons/core-free-icons/DatabaseImportIcon";
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
+import Download04Icon from "@hugeicons/core-free-icons/Download04Icon";
+import Upload04Icon from "@hugeicons/core-free-icons/Upload04Icon";
 import { router } from "expo-router";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,8 +21,8 @@ import { ListRow } from "@/ui/list-row";
 import { Screen } from "@/ui/screen";
 
 const OPTION_ICONS = {
-  backup: DatabaseExportIcon,
-  restore: DatabaseImportIcon,
+  backup: Upload04Icon,
+  restore: Download04Icon,
   deleteAll: Delete02Icon,
 };
 
