@@ -37,7 +37,7 @@ interface CalendarScreenProps {
 
 export function CalendarScreen({ initialMachineId }: CalendarScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+  const { isPhone, hasTwoPanes } = useLayout();
   const { crypto } = useServices();
   const today = useAppState(({ nowMs }) => toLocalDay(nowMs));
   const shifts = useAppState((state) => state.shifts);
@@ -72,14 +72,23 @@ export function CalendarScreen({ initialMachineId }: CalendarScreenProps): React
     setNewExtraShift(undefined);
   }
 
+  const machineFilter = machines.length > 1 && (
+    <SelectButton
+      label={t("common.machine")}
+      options={listMachineOptions(machines, t)}
+      value={machineId ?? ALL_MACHINES}
+      onChange={(value) => setRequestedMachineId(toMachineId(value))}
+    />
+  );
   return (
     <Screen
       title={t("calendar.title")}
-      subtitle={isPhone ? undefined : t("calendar.subtitle")}
+      subtitle={t("calendar.subtitle")}
       leading="back"
       actions={
         scope && (
           <>
+            {hasTwoPanes && machineFilter}
             <Button
               size="large"
               isExpanded={isPhone}
@@ -97,6 +106,7 @@ export function CalendarScreen({ initialMachineId }: CalendarScreenProps): React
         )
       }
     >
+      {!hasTwoPanes && machineFilter}
       {query.status === "loading" && (
         <SkeletonGroup>
           <SkeletonCard rowCount={6} />
@@ -107,22 +117,12 @@ export function CalendarScreen({ initialMachineId }: CalendarScreenProps): React
         <TwoPane
           startRatio={MONTH_PANE_RATIO}
           start={
-            <>
-              {machines.length > 1 && (
-                <SelectButton
-                  label={t("common.machine")}
-                  options={listMachineOptions(machines, t)}
-                  value={machineId ?? ALL_MACHINES}
-                  onChange={(value) => setRequestedMachineId(toMachineId(value))}
-                />
-              )}
-              <MonthCard
-                scope={scope}
-                today={today}
-                selectedDay={selectedDay}
-                onSelectDay={setSelectedDay}
-              />
-            </>
+            <MonthCard
+              scope={scope}
+              today={today}
+              selectedDay={selectedDay}
+              onSelectDay={setSelectedDay}
+            />
           }
           end={
             <>

@@ -1,6 +1,6 @@
-import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
-import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
-import MinusSignIcon from "@hugeicons/core-free-icons/MinusSignIcon";
+import CalendarAdd01Icon from "@hugeicons/core-free-icons/CalendarAdd01Icon";
+import CalendarMinus01Icon from "@hugeicons/core-free-icons/CalendarMinus01Icon";
+import CalendarRemove01Icon from "@hugeicons/core-free-icons/CalendarRemove01Icon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -17,9 +17,9 @@ import { Touchable } from "@/ui/touchable";
 import type { DayMark } from "./calendar-days";
 
 export const MARK_STYLES = {
-  noProduction: { icon: Cancel01Icon, tone: "warning" },
-  partlyOff: { icon: MinusSignIcon, tone: "warning" },
-  extraShift: { icon: Add01Icon, tone: "info" },
+  noProduction: { icon: CalendarRemove01Icon, tone: "warning" },
+  partlyOff: { icon: CalendarMinus01Icon, tone: "warning" },
+  extraShift: { icon: CalendarAdd01Icon, tone: "info" },
 } as const;
 
 interface DayCellProps {
@@ -65,21 +65,23 @@ export function DayCell({
       style={styles.target}
     >
       <View style={[styles.cell, isPhone ? styles.phoneCell : styles.tabletCell, surface]}>
-        <View style={[styles.dayNumber, isToday && { backgroundColor: colors.primary }]}>
-          <Text
-            variant="small"
-            weight="medium"
-            align="center"
-            tone={isToday ? "onPrimary" : dayNumberTone}
-          >
-            {Number(day.slice(8))}
-          </Text>
+        <View style={isPhone ? styles.phoneHeading : styles.tabletHeading}>
+          <View style={[styles.dayNumber, isToday && { backgroundColor: colors.primary }]}>
+            <Text
+              variant="small"
+              weight="medium"
+              align="center"
+              tone={isToday ? "onPrimary" : dayNumberTone}
+            >
+              {Number(day.slice(8))}
+            </Text>
+          </View>
+          <Row isWrapping>
+            {marks.map(({ kind }) => (
+              <Icon key={kind} size="small" {...MARK_STYLES[kind]} />
+            ))}
+          </Row>
         </View>
-        <Row isWrapping>
-          {marks.map(({ kind }) => (
-            <Icon key={kind} size="small" {...MARK_STYLES[kind]} />
-          ))}
-        </Row>
         {!isPhone && firstMark && (
           <Text variant="caption" tone={MARK_STYLES[firstMark.kind].tone} numberOfLines={2}>
             {firstMark.text || t(`calendar.${firstMark.kind}`)}
@@ -93,11 +95,13 @@ export function DayCell({
 const styles = StyleSheet.create({
   target: { flex: 1 },
   cell: { flexGrow: 1, margin: spacing.xxs, borderWidth: 2, borderRadius: radii.control },
-  phoneCell: { minHeight: touchTargets.regular, alignItems: "center", paddingTop: spacing.xxs },
+  phoneCell: { minHeight: touchTargets.regular, paddingTop: spacing.xxs },
   tabletCell: {
     minHeight: touchTargets.large + spacing.xl,
-    alignItems: "flex-start",
+    justifyContent: "space-between",
     padding: spacing.xs,
   },
+  phoneHeading: { alignItems: "center" },
+  tabletHeading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   dayNumber: { minWidth: spacing.xl, padding: spacing.xxs, borderRadius: radii.full },
 });

@@ -3,7 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ALL_WEEKDAYS } from "@/domain/machine";
-import { containsDay, getNextPeriod, getPeriod, getPreviousPeriod } from "@/domain/period";
+import {
+  containsDay,
+  getNextPeriod,
+  getPeriod,
+  getPreviousPeriod,
+  type Period,
+} from "@/domain/period";
 import { useFormat } from "@/i18n/use-format";
 import { spacing } from "@/theme/tokens";
 import { useLayout } from "@/theme/use-layout";
@@ -41,6 +47,11 @@ export function MonthCard({
   const { formatMonth, formatWeekdayName } = useFormat();
   const { isPhone, hasTwoPanes } = useLayout();
   const month = getPeriod("month", selectedDay);
+
+  function showMonth(period: Period) {
+    onSelectDay(containsDay(period, today) ? today : period.firstDay);
+  }
+
   return (
     <Card isFlush style={hasTwoPanes && styles.growing}>
       <PeriodStepper
@@ -48,8 +59,8 @@ export function MonthCard({
         label={formatMonth(selectedDay)}
         previousLabel={t("calendar.previousMonth")}
         nextLabel={t("calendar.nextMonth")}
-        onPrevious={() => onSelectDay(getPreviousPeriod(month).firstDay)}
-        onNext={() => onSelectDay(getNextPeriod(month).firstDay)}
+        onPrevious={() => showMonth(getPreviousPeriod(month))}
+        onNext={() => showMonth(getNextPeriod(month))}
       />
       <Divider />
       <Column role="radiogroup" padding={isPhone ? "xs" : "md"} style={styles.growing}>

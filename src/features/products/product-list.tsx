@@ -3,33 +3,27 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import type { Product } from "@/domain/machine";
-import { getPiecesPerHour } from "@/features/setup/cycle-input";
+import type { Machine, Product } from "@/domain/machine";
 import { useFormat } from "@/i18n/use-format";
-import { Badge } from "@/ui/badge";
 import { Card } from "@/ui/card";
-import { Divider } from "@/ui/divider";
-import { ListRow } from "@/ui/list-row";
 import { SearchField } from "@/ui/search-field";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 
 import { searchProducts } from "./product-form";
+import { ProductRow } from "./product-row";
 
 interface ProductListProps {
   readonly products: readonly Product[];
-  readonly currentProductId: string | undefined;
+  readonly machine: Machine;
   readonly onSelect: (product: Product) => void;
 }
 
-export function ProductList({
-  products,
-  currentProductId,
-  onSelect,
-}: ProductListProps): ReactElement {
+export function ProductList({ products, machine, onSelect }: ProductListProps): ReactElement {
   const { t } = useTranslation();
-  const { language } = useFormat();
+  const { language, formatNumber } = useFormat();
   const [searchText, setSearchText] = useState("");
+  const fastestCycleSec = Math.min(...products.map(({ idealCycleSec }) => idealCycleSec));
   return (
     <>
       <SearchField label={t("products.search")} value={searchText} onChangeText={setSearchText} />
@@ -43,7 +37,8 @@ export function ProductList({
           renderItem={({ item }) => (
             <ProductRow
               product={item}
-              isCurrent={item.id === currentProductId}
+              isCurrent={item.id === machine.currentProductId}
+              fastestCycleSec={fastestCycleSec}
               onPress={() => onSelect(item)}
             />
           )}
@@ -56,37 +51,9 @@ export function ProductList({
           }
         />
       </Card>
-    </>
-  );
-}
-
-interface ProductRowProps {
-  readonly product: Product;
-  readonly isCurrent: boolean;
-  readonly onPress: () => void;
-}
-
-function ProductRow({ product, isCurrent, onPress }: ProductRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormat();
-  const { name, idealCycleSec, active } = product;
-  const subtitle = [
-    t("setup.cycle.perPiece", { seconds: formatNumber(idealCycleSec, 3) }),
-    t("setup.cycle.perHour", { pieces: formatNumber(getPiecesPerHour(idealCycleSec)) }),
-  ].join(" · ");
-  const hasStatus = isCurrent || !active;
-  const status = t(active ? "products.current" : "products.inactive");
-  return (
-    <>
-      <ListRow
-        title={name}
-        subtitle={subtitle}
-        tone={active ? "primary" : "secondary"}
-        accessibilityLabel={hasStatus ? `${name}, ${subtitle}, ${status}` : undefined}
-        trailing={hasStatus && <Badge label={status} tone={active ? "success" : "neutral"} />}
-        onPress={onPress}
-      />
-      <Divider />
+      <Text variant="small" tone="secondary">
+        {t("products.defaultCycle", { seconds: formatNumber(machine.idealCycleSec, 3) })}
+      </Text>
     </>
   );
 }

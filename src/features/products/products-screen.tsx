@@ -48,7 +48,6 @@ export function ProductsScreen({ machineId }: { readonly machineId: string }): R
       subtitle={machine.name}
       leading="back"
       body="fixed"
-      isNarrow
       actions={hasProducts && addButton}
     >
       {query.status === "loading" && (
@@ -69,7 +68,7 @@ export function ProductsScreen({ machineId }: { readonly machineId: string }): R
       {hasProducts && (
         <ProductList
           products={catalog.products}
-          currentProductId={machine.currentProductId}
+          machine={machine}
           onSelect={(product) => setEditedForm(createProductForm(product, language))}
         />
       )}

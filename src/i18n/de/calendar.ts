@@ -27,7 +27,7 @@ export const calendarTexts: Translation<typeof english> = {
     wholeDay: "Ganzer Tag",
     note: "Notiz",
     notePlaceholder: "Optional, etwa „Feiertag“",
-    hint: "Diese Zeit zählt in keine OEE und braucht keine Eingabe. Erfasste Intervalle bleiben unverändert.",
+    hint: "Diese Zeit zählt nicht zur OEE und braucht keine Eingabe. Erfasste Intervalle bleiben unverändert.",
     saved: "Als „Keine Produktion geplant“ eingetragen",
   },
   extra: {

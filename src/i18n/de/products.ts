@@ -9,6 +9,7 @@ export const productsTexts: Translation<typeof english> = {
   emptyTitle: "Keine Produkte",
   emptyMessage:
     "Diese Maschine rechnet jedes Teil mit {{seconds}} s. Legen Sie Produkte nur an, wenn sie verschiedene Taktzeiten haben.",
+  defaultCycle: "Intervalle ohne Produkt rechnen mit den {{seconds}} s pro Teil der Maschine.",
   current: "Aktuell",
   inactive: "Inaktiv",
   deleteTitle: "{{name}} löschen?",

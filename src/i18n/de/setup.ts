@@ -36,7 +36,7 @@ export const setupTexts: Translation<typeof english> = {
     hint: "So schnell kann die Maschine höchstens laufen",
     rate: "{{pieces}} Teile pro Stunde bei vollem Tempo",
     perPiece: "{{seconds}} s pro Teil",
-    perHour: "{{pieces}} Teile pro Stunde",
+    perHour: "{{pieces}} pro Stunde",
   },
   shifts: {
     title: "Schichten",

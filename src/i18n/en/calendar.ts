@@ -23,7 +23,7 @@ export const calendarTexts = {
     wholeDay: "Whole day",
     note: "Note",
     notePlaceholder: "Optional, such as “Public holiday”",
-    hint: "This time counts in no OEE and needs no entry. Captured intervals stay as they are.",
+    hint: "This time stays out of OEE and needs no entry. Captured intervals stay as they are.",
     saved: "Marked as no production planned",
   },
   extra: {

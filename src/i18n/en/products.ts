@@ -6,6 +6,7 @@ export const productsTexts = {
   emptyTitle: "No products",
   emptyMessage:
     "This machine counts every piece at {{seconds}} s. Add products only if they run at different cycle times.",
+  defaultCycle: "Intervals without a product use the machine’s {{seconds}} s per piece.",
   current: "Current",
   inactive: "Inactive",
   deleteTitle: "Delete {{name}}?",

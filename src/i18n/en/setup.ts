@@ -33,7 +33,7 @@ export const setupTexts = {
     hint: "The fastest the machine can run",
     rate: "{{pieces}} pieces per hour at full speed",
     perPiece: "{{seconds}} s per piece",
-    perHour: "{{pieces}} pieces per hour",
+    perHour: "{{pieces}} per hour",
   },
   shifts: {
     title: "Shifts",
