@@ -31,7 +31,9 @@ export interface OpenedBackup extends InspectedBackup {
 export async function openBackup(file: PickedFile): Promise<Result<OpenedBackup>> {
   try {
     const reader = await file.openReader();
-    const close = async (): Promise<void> => void (await Promise.allSettled([reader.close()]));
+    const close = async (): Promise<void> => {
+      await Promise.allSettled([reader.close()]);
+    };
     try {
       return createSuccess({ ...(await inspectBackup(reader)), fileName: file.name, close });
     } catch (error) {

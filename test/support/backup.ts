@@ -26,7 +26,7 @@ import {
   unwrapResult,
 } from "./test-store";
 
-export const JANUARY_PATH = "data/machines/press-1/2027-01.json";
+export const JANUARY_PATH = "data/machines/press-1/2027-01.jsonl";
 export const DECEMBER_PHOTO_URI = "photos/press-1/id-1.jpg";
 export const JANUARY_PHOTO_URI = "photos/press-1/id-2.jpg";
 

@@ -8,6 +8,8 @@ import { createEntryError } from "./backup-errors";
 import { MANIFEST_PATH } from "./backup-layout";
 import type { Guard } from "./record-guards";
 
+/** Parsed JSON can take 20 times the memory of its text. A stored value has at most 1.5 MiB. */
+const MAX_JSON_LENGTH = 6_000_000;
 const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
 const UNSAFE_PATH_PATTERN = /^\/|^[A-Za-z]:|(^|\/)\.\.(\/|$)/;
 /** Directory entries, and the files that macOS and Windows add. */
@@ -20,8 +22,7 @@ export interface BackupArchive {
   /** Throws a `StorageError` for an unsafe path or an entry that cannot be read. */
   checkEntries(): void;
   readBytes(path: string): Promise<Uint8Array>;
-  /** Resolves with `undefined` if the entry is not JSON. */
-  readJson(path: string): Promise<unknown>;
+  readText(path: string): Promise<string>;
 }
 
 export function createNotABackupError(): StorageError {
@@ -37,9 +38,11 @@ function findRootPrefix(entries: readonly DirectoryEntry[]): string {
   return manifest.path.slice(0, -MANIFEST_PATH.length);
 }
 
-function parseJson(bytes: Uint8Array): unknown {
+/** Returns `undefined` if `text` is not JSON or is too long. */
+export function parseJson(text: string): unknown {
+  if (text.length > MAX_JSON_LENGTH) return undefined;
   try {
-    return JSON.parse(strFromU8(bytes).replace(BYTE_ORDER_MARK_PATTERN, ""));
+    return JSON.parse(text);
   } catch {
     return undefined;
   }
@@ -72,7 +75,7 @@ export async function openArchive(file: FileReader): Promise<BackupArchive> {
     hasEntry: (path) => entryByPath.has(rootPrefix + path),
     checkEntries,
     readBytes,
-    readJson: async (path) => parseJson(await readBytes(path)),
+    readText: async (path) => strFromU8(await readBytes(path)).replace(BYTE_ORDER_MARK_PATTERN, ""),
   };
 }
 
@@ -83,7 +86,7 @@ export async function readValidEntry<Value>(
   isValue: Guard<Value>,
   isConsistent: (value: Value) => boolean = () => true,
 ): Promise<Value> {
-  const value = await archive.readJson(path);
+  const value = parseJson(await archive.readText(path));
   if (!isValue(value) || !isConsistent(value)) throw createEntryError("backupEntryInvalid", path);
   return value;
 }

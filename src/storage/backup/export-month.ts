@@ -93,6 +93,7 @@ export async function exportMonth(
     records.push({ ...record, lossEntries, breakdowns });
     tallyRecord(job.tally, record);
   }
-  await job.zip.addDeflated(getMonthPath(target.machineId, target.month), JSON.stringify(records));
+  const text = records.map((record) => `${JSON.stringify(record)}\n`).join("");
+  await job.zip.addDeflated(getMonthPath(target.machineId, target.month), text);
   return records;
 }

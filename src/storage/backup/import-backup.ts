@@ -9,7 +9,7 @@ import type { MachineMonth } from "../month-values";
 import { getPhotoPath } from "../photo-paths";
 import type { Repository } from "../repository";
 import { SCHEMA_VERSION } from "../schema-version";
-import { type BackupArchive, readValidEntry } from "./backup-archive";
+import { type BackupArchive, parseJson, readValidEntry } from "./backup-archive";
 import { createEntryError } from "./backup-errors";
 import type { PlantData, ProgressReporter } from "./backup-job";
 import * as layout from "./backup-layout";
@@ -17,6 +17,8 @@ import type { InspectedBackup } from "./inspect-backup";
 import * as guards from "./record-guards";
 
 // Shift, product and closure ids in history are not checked: a record outlives what they name.
+
+const MAX_MONTH_DAY_COUNT = 31;
 
 async function stagePlant(repository: Repository, backup: InspectedBackup): Promise<void> {
   const { archive, machines } = backup;
@@ -69,21 +71,27 @@ function hasValidReferences(record: DayRecord, reasonIds: ReadonlySet<string>): 
   );
 }
 
-function readMonth(
+async function readMonth(
   archive: BackupArchive,
   { machineId, month }: MachineMonth,
   reasonIds: ReadonlySet<string>,
 ): Promise<DayRecord[]> {
+  const path = layout.getMonthPath(machineId, month);
   const isDayRecord = guards.createDayRecordGuard(machineId);
-  return readValidEntry(
-    archive,
-    layout.getMonthPath(machineId, month),
-    (input): input is DayRecord[] => Array.isArray(input) && input.every(isDayRecord),
-    (records) =>
-      new Set(records.map(({ productionDay }) => productionDay)).size === records.length &&
-      records.every(({ productionDay }) => getMonth(productionDay) === month) &&
-      records.every((record) => hasValidReferences(record, reasonIds)),
-  );
+  const text = (await archive.readText(path)).trim();
+  const lines = text === "" ? [] : text.split("\n", MAX_MONTH_DAY_COUNT + 1);
+  const records: DayRecord[] = [];
+  for (const line of lines) {
+    const record = parseJson(line);
+    const isValid =
+      isDayRecord(record) &&
+      getMonth(record.productionDay) === month &&
+      records.every(({ productionDay }) => productionDay < record.productionDay) &&
+      hasValidReferences(record, reasonIds);
+    if (!isValid) throw createEntryError("backupEntryInvalid", path);
+    records.push(record);
+  }
+  return records;
 }
 
 /** The target path comes from the validated `photoUri` of a record, never from an entry's name. */

@@ -14,6 +14,7 @@ import {
   type BackupArchive,
   createNotABackupError,
   openArchive,
+  parseJson,
   readValidEntry,
 } from "./backup-archive";
 import { createEntryError } from "./backup-errors";
@@ -28,7 +29,7 @@ export interface InspectedBackup extends BackupSummary {
 }
 
 async function readManifest(archive: BackupArchive): Promise<BackupManifest> {
-  const manifest = await archive.readJson(MANIFEST_PATH);
+  const manifest = parseJson(await archive.readText(MANIFEST_PATH));
   if (!isHeader(manifest)) throw createNotABackupError();
   if (manifest.formatVersion > BACKUP_FORMAT_VERSION) {
     const message = `formatVersion is ${manifest.formatVersion}; this release reads up to ${BACKUP_FORMAT_VERSION}`;

@@ -18,7 +18,8 @@ import {
 // fflate compresses, and this module writes the headers. fflate's `Zip` retains a stream object per
 // entry until the end, and gives stored entries a data descriptor, which streaming readers refuse.
 
-const DEFLATE_OPTIONS = { level: 1 } as const;
+/** Without a JIT, level 1 is no faster and 16% larger, and level 6 is slower and 13% smaller. */
+const DEFLATE_OPTIONS = { level: 3 } as const;
 const ZIP_VERSION = 20;
 /** The MS-DOS date 1980-01-01. The manifest holds the time of the backup. */
 const ENTRY_DATE = 0x21;

@@ -102,14 +102,14 @@ describe("restore", () => {
 
   test("an invalid record is named and the screen stays open", async () => {
     const services = createFakeServices();
-    const bytes = replaceInEntry(await offerBackup(services), JANUARY_PATH, "[{", "[{{");
+    const bytes = replaceInEntry(await offerBackup(services), JANUARY_PATH, "{", "{{");
     services.fileExchange.fileToPick = { name: "backup.zip", bytes };
     await renderApp({ services, url: "/settings/restore" });
 
     await pressButton("Choose file");
     await pressButton("Restore");
 
-    expect(screen.getByText(/2027-01\.json” in this backup holds an invalid/)).toBeOnTheScreen();
+    expect(screen.getByText(/2027-01\.jsonl” in this backup holds an invalid/)).toBeOnTheScreen();
   });
 
   test("a deep link behind the PIN lands on the machine list after the restore", async () => {

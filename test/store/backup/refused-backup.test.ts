@@ -101,7 +101,7 @@ const CASES: [string, () => Uint8Array, Failure][] = [
     () => removeEntry(DECEMBER_PHOTO_URI),
     { code: "backupEntryMissing", path: DECEMBER_PHOTO_URI },
   ],
-  ["invalid JSON", editJanuary("[{", "[{{"), INVALID_JANUARY],
+  ["invalid JSON", editJanuary("{", "{{"), INVALID_JANUARY],
   ["a negative piece count", editJanuary('"goodPcs":135', '"goodPcs":-1'), INVALID_JANUARY],
   ["an unknown reason", editJanuary('"reasonId":"changeover"', '"reasonId":"x"'), INVALID_JANUARY],
   ["an unknown interval", editJanuary('"intervalId":"', '"intervalId":"x'), INVALID_JANUARY],

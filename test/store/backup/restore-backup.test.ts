@@ -56,7 +56,7 @@ const DESKTOP_EDITS: Record<string, (entries: ArchiveEntries) => ArchiveEntries>
   "byte order marks": (entries) =>
     mapEntries(entries, (path, bytes) => [
       path,
-      path.endsWith(".json") ? Buffer.concat([strToU8("\uFEFF"), bytes]) : bytes,
+      path.includes(".json") ? Buffer.concat([strToU8("\uFEFF"), bytes]) : bytes,
     ]),
   "a photo that no record refers to": (entries) => ({
     ...entries,
