@@ -32,7 +32,11 @@ defineShot({
   steps: ({ page }) => page.getByRole("checkbox", { name: / 0$/ }).first().click(),
 });
 
-defineShot({ name: "action-in-progress", state: "full", url: "/machines/lathe-4/actions/action-2" });
+defineShot({
+  name: "action-in-progress",
+  state: "full",
+  url: "/machines/lathe-4/actions/action-2",
+});
 defineShot({ name: "action-verified", state: "full", url: VERIFIED_URL });
 defineShot({
   name: "action-measuring",

@@ -33,7 +33,7 @@ import { UnreadableActionsNotice } from "./unreadable-actions-notice";
 import { useActionSelection } from "./use-action-selection";
 
 // A third count would wrap beside the machine filter.
-const PHONE_COUNT_LIMIT = 2;
+const ONE_PANE_COUNT_LIMIT = 2;
 
 interface ActionListScreenProps {
   /** Limits the screen to one machine. Without it, the header has a machine filter. */
@@ -84,7 +84,7 @@ export function ActionListScreen({
   const machineName = machines.find(({ id }) => id === fixedMachineId)?.name;
   const countTexts = listActionCounts(actions, today, t).slice(
     0,
-    isPhone ? PHONE_COUNT_LIMIT : undefined,
+    hasTwoPanes ? undefined : ONE_PANE_COUNT_LIMIT,
   );
   const subtitle = [machineName, ...countTexts].filter(Boolean).join(" · ");
   const hasActions = actions.length > 0;

@@ -1,9 +1,12 @@
 import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Action } from "@/domain/action";
 import { useFailureText } from "@/features/failures/use-failure-text";
+import { spacing } from "@/theme/tokens";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
 import { Notice } from "@/ui/notice";
@@ -23,6 +26,7 @@ interface ActionPaneProps extends DraftProps {
 export function ActionPane({ action, ...draftProps }: ActionPaneProps): ReactElement {
   const { t } = useTranslation();
   const { describeFailure } = useFailureText();
+  const insets = useSafeAreaInsets();
   const form = useActionForm({ ...draftProps, savedValues: getFormValues(action), isNew: false });
   return (
     <Column gap="lg" flex={1}>
@@ -33,22 +37,28 @@ export function ActionPane({ action, ...draftProps }: ActionPaneProps): ReactEle
         <Notice tone="danger" message={describeFailure(form.commandFailure)} />
       )}
       {form.isDirty && (
-        <Card>
-          <Row gap="sm">
-            <Row flex={1}>
-              <StatusLabel label={t("actions.form.unsaved")} tone="warning" />
+        <KeyboardStickyView offset={{ opened: insets.bottom + spacing.lg }}>
+          <Card>
+            <Row gap="sm">
+              <Row flex={1}>
+                <StatusLabel label={t("actions.form.unsaved")} tone="warning" />
+              </Row>
+              <Button
+                size="large"
+                label={t("common.discard.confirm")}
+                onPress={form.discardDraft}
+              />
+              <Button
+                variant="filled"
+                size="large"
+                icon={Tick02Icon}
+                label={t("common.save")}
+                isBusy={form.isSaving}
+                onPress={form.requestSave}
+              />
             </Row>
-            <Button size="large" label={t("common.discard.confirm")} onPress={form.discardDraft} />
-            <Button
-              variant="filled"
-              size="large"
-              icon={Tick02Icon}
-              label={t("common.save")}
-              isBusy={form.isSaving}
-              onPress={form.requestSave}
-            />
-          </Row>
-        </Card>
+          </Card>
+        </KeyboardStickyView>
       )}
     </Column>
   );

@@ -1,3 +1,4 @@
+import ChartColumnIcon from "@hugeicons/core-free-icons/ChartColumnIcon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -17,6 +18,7 @@ import { useQuery } from "@/store/use-query";
 import { useTheme } from "@/theme/theme-provider";
 import { Card } from "@/ui/card";
 import { Chart } from "@/ui/charts/chart";
+import { EmptyState } from "@/ui/empty-state";
 import { Notice } from "@/ui/notice";
 import { Skeleton, SkeletonGroup } from "@/ui/skeleton";
 import { Row } from "@/ui/stack";
@@ -40,6 +42,20 @@ export function BaselineCard({ machineId, reasonId }: BaselineCardProps): ReactE
       )}
       {query.status === "failed" && <FailureState failure={query.failure} onRetry={query.retry} />}
       {query.status === "ready" && <BaselineFigures windows={query.value} />}
+    </Card>
+  );
+}
+
+/** Stands in for `BaselineCard` until a new action has a reason. */
+export function EmptyBaselineCard(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t("actions.baseline.title")} style={styles.card}>
+      <EmptyState
+        icon={ChartColumnIcon}
+        title={t("actions.baseline.noReasonTitle")}
+        message={t("actions.baseline.noReasonMessage")}
+      />
     </Card>
   );
 }

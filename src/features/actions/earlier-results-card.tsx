@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { EarlierResult } from "@/domain/action";
 import { calculateEffectiveness } from "@/domain/effectiveness";
 import { useFormat } from "@/i18n/use-format";
-import { Badge } from "@/ui/badge";
+import { useTheme } from "@/theme/theme-provider";
 import { Card } from "@/ui/card";
 import { ListRow } from "@/ui/list-row";
 
@@ -18,6 +18,7 @@ interface EarlierResultsCardProps {
 
 export function EarlierResultsCard({ results }: EarlierResultsCardProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const format = useFormat();
   return (
     <Card title={t("actions.earlier.title")} isFlush>
@@ -27,9 +28,12 @@ export function EarlierResultsCard({ results }: EarlierResultsCardProps): ReactE
         return (
           <ListRow
             key={index}
-            title={t("actions.earlier.done", { date: format.formatDate(result.doneAt) })}
+            title={t("actions.earlier.result", {
+              status: label,
+              date: format.formatDate(result.doneAt),
+            })}
             subtitle={describeComparison(result, { t, format })}
-            trailing={<Badge label={label} tone={STATUS_TONES[status]} />}
+            dotColor={colors[STATUS_TONES[status]].fill}
             hasDivider={index > 0}
           />
         );

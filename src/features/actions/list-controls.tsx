@@ -9,6 +9,8 @@ import { Button, type ButtonVariant } from "@/ui/button";
 import { SelectButton } from "@/ui/select-button";
 
 const ALL_MACHINES = "";
+// A long machine name must leave room for the screen title.
+const PHONE_FILTER_MAX_WIDTH = 176;
 
 interface NewActionButtonProps {
   /** Preselects the machine in the form. */
@@ -46,6 +48,7 @@ interface MachineFilterProps {
 
 export function MachineFilter({ machines, machineId, onChange }: MachineFilterProps): ReactElement {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   return (
     <SelectButton
       label={t("common.machine")}
@@ -55,6 +58,7 @@ export function MachineFilter({ machines, machineId, onChange }: MachineFilterPr
       ]}
       value={machineId ?? ALL_MACHINES}
       onChange={(value) => onChange(value === ALL_MACHINES ? null : value)}
+      style={isPhone && { maxWidth: PHONE_FILTER_MAX_WIDTH }}
     />
   );
 }

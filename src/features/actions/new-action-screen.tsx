@@ -11,7 +11,7 @@ import { useDiscardGuard } from "@/ui/use-discard-guard";
 
 import { ActionFormScreen } from "./action-form-screen";
 import { type ActionDraft, createFormValues, isDraftDirty } from "./action-form-values";
-import { BaselineCard } from "./baseline-card";
+import { BaselineCard, EmptyBaselineCard } from "./baseline-card";
 import { DetailsCard } from "./details-card";
 import { NoMachineState } from "./no-machine-state";
 import { StatusCard } from "./status-card";
@@ -57,6 +57,7 @@ export function NewActionScreen({ machineId, reasonId }: NewActionScreenProps): 
         end={
           <>
             <StatusCard form={form} />
+            {values.reasonId === "" && values.status !== "done" && <EmptyBaselineCard />}
             {values.reasonId !== "" && values.status !== "done" && (
               <BaselineCard machineId={values.machineId} reasonId={values.reasonId} />
             )}

@@ -17,9 +17,9 @@ export const actionsTexts: Translation<typeof english> = {
     due: "Bis {{date}}",
   },
   list: {
-    openCount: "{{count}} zu erledigen",
-    overdueCount: "{{count}} überfällig",
-    measuredCount: "{{count}} in Messung",
+    openCount: "{{count}}\u00A0anstehend",
+    overdueCount: "{{count}}\u00A0überfällig",
+    measuredCount: "{{count}}\u00A0in Messung",
     emptyTitle: "Noch keine Maßnahmen",
     emptyMessage:
       "Halten Sie fest, was Sie gegen einen Verlust tun. Danach misst Taktlog, ob es gewirkt hat.",
@@ -107,7 +107,9 @@ export const actionsTexts: Translation<typeof english> = {
     },
   },
   baseline: {
-    title: "Der Verlust heute",
+    title: "Ausgangslage",
+    noReasonTitle: "Wählen Sie einen Verlustgrund",
+    noReasonMessage: "Dann sehen Sie, wie viel Zeit er derzeit kostet, und das Ziel der Maßnahme.",
     lastDays: "Letzte {{dayCount}} Tage",
     goal: "Ziel",
     reduction: "{{reduction}} weniger",
@@ -126,6 +128,6 @@ export const actionsTexts: Translation<typeof english> = {
   },
   earlier: {
     title: "Frühere Ergebnisse",
-    done: "Erledigt am {{date}}",
+    result: "{{status}} · erledigt {{date}}",
   },
 };

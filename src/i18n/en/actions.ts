@@ -14,9 +14,9 @@ export const actionsTexts = {
     due: "Due {{date}}",
   },
   list: {
-    openCount: "{{count}} to do",
-    overdueCount: "{{count}} overdue",
-    measuredCount: "{{count}} being measured",
+    openCount: "{{count}}\u00A0to do",
+    overdueCount: "{{count}}\u00A0overdue",
+    measuredCount: "{{count}}\u00A0being measured",
     emptyTitle: "No actions yet",
     emptyMessage:
       "Write down what you will do about a loss. Once it is done, Taktlog measures whether it worked.",
@@ -103,7 +103,9 @@ export const actionsTexts = {
     },
   },
   baseline: {
-    title: "The loss today",
+    title: "Starting point",
+    noReasonTitle: "Choose a reason",
+    noReasonMessage: "You will see how much time it costs now, and the goal for this action.",
     lastDays: "Last {{dayCount}} days",
     goal: "Goal",
     reduction: "{{reduction}} less",
@@ -122,6 +124,6 @@ export const actionsTexts = {
   },
   earlier: {
     title: "Earlier results",
-    done: "Done {{date}}",
+    result: "{{status}} · done {{date}}",
   },
 } as const;
