@@ -66,3 +66,13 @@ test.each([
 ])("formatDuration formats %p minutes as %p", (minutes, expected) => {
   expect(english.formatDuration(minutes)).toBe(expected);
 });
+
+test.each([
+  [0, "0 kB"],
+  [120, "1 kB"],
+  [999_500, "1.0 MB"],
+  [34_560_000, "34.6 MB"],
+  [1_200_000_000, "1.2 GB"],
+])("formatFileSize(%i) is %s", (sizeBytes, expected) => {
+  expect(english.formatFileSize(sizeBytes)).toBe(expected);
+});

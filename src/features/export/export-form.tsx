@@ -51,7 +51,7 @@ export function ExportForm({
   const dateFieldStyle = isPhone ? undefined : { flex: 1 };
 
   return (
-    <Card title={t("export.selection")} style={{ flexGrow: 1 }}>
+    <Card title={t("export.selection")}>
       <SelectField
         label={t("common.machine")}
         options={machineOptions}
@@ -61,7 +61,7 @@ export function ExportForm({
           onChange({ ...selection, machineId: value === ALL_MACHINES ? null : value })
         }
       />
-      <Field label={t("export.period")} hint={t("export.nightShiftHint")}>
+      <Field label={t("export.period")}>
         <Row gap="sm" isWrapping>
           {RANGE_PRESETS.map((preset) => (
             <Chip

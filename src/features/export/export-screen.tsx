@@ -18,6 +18,7 @@ import { TwoPane } from "@/ui/two-pane";
 
 import { ExportFilesCard } from "./export-files-card";
 import { ExportForm, type ExportSelection } from "./export-form";
+import { ExportHintsCard } from "./export-hints-card";
 import { getCurrentDays, getPresetRange } from "./export-range";
 import { useCsvExport } from "./use-csv-export";
 
@@ -58,7 +59,7 @@ export function ExportScreen(): ReactElement {
 function LoadedExportScreen({ earliestDay }: { readonly earliestDay: string }): ReactElement {
   const { t } = useTranslation();
   const { language, formatDateRange } = useFormat();
-  const { isPhone } = useLayout();
+  const { isPhone, hasTwoPanes } = useLayout();
   const machines = useAppState((state) => state.machines);
   const machineStateById = useAppState((state) => state.machineStateById);
   const nowMs = useNowMs();
@@ -107,20 +108,24 @@ function LoadedExportScreen({ earliestDay }: { readonly earliestDay: string }): 
       )}
     </>
   );
-  const form = (
-    <ExportForm
-      selection={selection}
-      range={range}
-      rangeError={isReversed ? t("failures.reversedRange") : undefined}
-      isDisabled={state.status === "running"}
-      onChange={changeSelection}
-    />
+  const startPane = (
+    <>
+      <ExportForm
+        selection={selection}
+        range={range}
+        rangeError={isReversed ? t("failures.reversedRange") : undefined}
+        isDisabled={state.status === "running"}
+        onChange={changeSelection}
+      />
+      {hasTwoPanes && <ExportHintsCard />}
+    </>
   );
   const filesCard = <ExportFilesCard state={state} />;
 
   return (
     <Screen title={t("export.title")} subtitle={subtitle} leading="back" actions={actions}>
-      {isFormHidden ? filesCard : <TwoPane start={form} end={filesCard} />}
+      {isFormHidden ? filesCard : <TwoPane start={startPane} end={filesCard} />}
+      {!hasTwoPanes && <ExportHintsCard />}
     </Screen>
   );
 }

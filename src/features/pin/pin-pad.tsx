@@ -5,15 +5,16 @@ import { StyleSheet, View } from "react-native";
 
 import { PIN_LENGTH } from "@/domain/pin";
 import { useTheme } from "@/theme/theme-provider";
-import { radii, spacing, touchTargets, typography } from "@/theme/tokens";
+import { radii, spacing, typography } from "@/theme/tokens";
 import { useLayout } from "@/theme/use-layout";
+import { Card } from "@/ui/card";
 import { Icon } from "@/ui/icon";
 import { Keypad } from "@/ui/keypad";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 
 const PAD_WIDTH = 400;
-const KEYPAD_MAX_HEIGHT = 4 * (touchTargets.large + spacing.xl) + 3 * spacing.sm;
+const KEYPAD_MAX_HEIGHT = 368;
 
 interface PinPadProps {
   readonly title: string;
@@ -67,12 +68,14 @@ export function PinPad({ title, message, error, onComplete, footer }: PinPadProp
         </Text>
       </Column>
       <PinDots enteredCount={enteredCount} hasError={error !== undefined && enteredCount === 0} />
-      <Keypad
-        onDigit={(digit) => editDigits(digitsRef.current + digit)}
-        onBackspace={() => editDigits(digitsRef.current.slice(0, -1))}
-        onClear={() => editDigits("")}
-        style={styles.keypad}
-      />
+      <Card style={styles.keypadCard}>
+        <Keypad
+          onDigit={(digit) => editDigits(digitsRef.current + digit)}
+          onBackspace={() => editDigits(digitsRef.current.slice(0, -1))}
+          onClear={() => editDigits("")}
+          style={styles.keypad}
+        />
+      </Card>
       {footer}
     </View>
   );
@@ -118,8 +121,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     justifyContent: "center",
     gap: spacing.xl,
-    marginBottom: spacing.lg,
+    marginBottom: spacing.sm,
   },
   dot: { width: spacing.xl, height: spacing.xl, borderWidth: 2, borderRadius: radii.full },
-  keypad: { flexGrow: 1, maxHeight: KEYPAD_MAX_HEIGHT },
+  keypadCard: { flexGrow: 1, maxHeight: KEYPAD_MAX_HEIGHT },
+  keypad: { flexGrow: 1 },
 });

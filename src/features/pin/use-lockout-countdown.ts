@@ -7,8 +7,8 @@ import { useAppStore } from "@/store/store-hooks";
 const TICK_MS = 1000;
 
 /**
- * Returns the remaining milliseconds and ends the lockout at 0. Each tick subtracts at least its own
- * length, so a clock set back adds no time. The clock accounts for time spent in the background.
+ * Returns the remaining milliseconds and ends the lockout at 0. It follows the clock, which also
+ * runs in the background. After a clock set back it counts ticks instead, so no time is added.
  */
 export function useLockoutCountdown(lockoutEndMs: number): number {
   const store = useAppStore();
@@ -24,8 +24,10 @@ export function useLockoutCountdown(lockoutEndMs: number): number {
       return undefined;
     }
     const timer = setInterval(() => {
-      const remainingByClockMs = getRemainingLockoutMs(lockoutEndMs, clock.getNowMs());
-      setRemainingMs((previousMs) => Math.min(previousMs - TICK_MS, remainingByClockMs));
+      const remainingByClockMs = lockoutEndMs - clock.getNowMs();
+      setRemainingMs((previousMs) =>
+        remainingByClockMs > previousMs ? previousMs - TICK_MS : remainingByClockMs,
+      );
     }, TICK_MS);
     return () => clearInterval(timer);
   }, [clock, hasElapsed, lockoutEndMs, store]);

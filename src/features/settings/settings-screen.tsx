@@ -20,12 +20,12 @@ export function SettingsScreen(): ReactElement {
         start={
           <>
             <DisplayCard />
-            <PlantCard />
+            <DataCard />
           </>
         }
         end={
           <>
-            <DataCard />
+            <PlantCard />
             <StorageCard />
             <AboutCard />
           </>

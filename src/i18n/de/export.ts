@@ -3,7 +3,7 @@ import type { Translation } from "../translation";
 
 export const exportTexts: Translation<typeof english> = {
   title: "CSV-Export",
-  subtitle: "Für Excel, LibreOffice und andere Programme",
+  subtitle: "Für Excel und LibreOffice",
   selection: "Auswahl",
   archivedMachine: "{{name}} (archiviert)",
   period: "Zeitraum",
@@ -18,13 +18,25 @@ export const exportTexts: Translation<typeof english> = {
   },
   firstDay: "Erster Tag",
   lastDay: "Letzter Tag",
-  nightShiftHint: "Eine Nachtschicht zählt zu dem Tag, an dem sie beginnt.",
   start: "Dateien erstellen",
   changeSelection: "Auswahl ändern",
   running: "Dateien werden erstellt",
   files: "Dateien",
-  formatHint:
-    "Semikolon zwischen den Spalten und Dezimalkomma. Für ein englisches Excel stellen Sie die Sprache vorher auf English.",
+  hints: {
+    format: {
+      title: "Semikolon und Dezimalkomma",
+      message: "Für ein englisches Excel stellen Sie die Sprache vorher auf English.",
+    },
+    sums: {
+      title: "Minuten summieren, nicht Prozente",
+      message:
+        "Die OEE eines Zeitraums folgt aus den Summen der Minutenspalten. Der Mittelwert der OEE-Spalte weicht davon ab.",
+    },
+    nightShift: {
+      title: "Nachtschichten bleiben ganz",
+      message: "Eine Schicht zählt zu dem Tag, an dem sie beginnt.",
+    },
+  },
   ready: "Die Dateien sind fertig. Teilen Sie, was Sie brauchen.",
   nothingFound:
     "In diesem Zeitraum gibt es keine Daten. Wählen Sie einen anderen Zeitraum oder eine andere Maschine.",

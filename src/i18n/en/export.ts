@@ -15,13 +15,25 @@ export const exportTexts = {
   },
   firstDay: "First day",
   lastDay: "Last day",
-  nightShiftHint: "A night shift counts towards the day on which it starts.",
   start: "Create files",
   changeSelection: "Change selection",
   running: "Creating the files",
   files: "Files",
-  formatHint:
-    "Commas between columns and a decimal point. For a German Excel, switch the language to Deutsch first.",
+  hints: {
+    format: {
+      title: "Commas and a decimal point",
+      message: "For a German Excel, switch the language to Deutsch before you export.",
+    },
+    sums: {
+      title: "Add up minutes, not percentages",
+      message:
+        "The OEE of a period follows from the summed minute columns. An average of the OEE column differs.",
+    },
+    nightShift: {
+      title: "Night shifts stay whole",
+      message: "A shift counts towards the day on which it starts.",
+    },
+  },
   ready: "The files are ready. Share the ones you need.",
   nothingFound: "There is no data in this period. Choose another period or machine.",
   failed: "No files were created",
