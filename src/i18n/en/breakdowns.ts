@@ -64,9 +64,9 @@ export const breakdownsTexts = {
     remove: "Remove photo {{number}}",
     missing: "Photo missing",
     cameraDenied:
-      "Taktlog may not use the camera. Allow it in the system settings. You can still save a comment.",
+      "Taktlog is not allowed to use the camera. Allow it in the system settings. You can still save a comment.",
     libraryDenied:
-      "Taktlog may not use your photos. Allow it in the system settings. You can still save a comment.",
+      "Taktlog is not allowed to use your photos. Allow it in the system settings. You can still save a comment.",
     openSettings: "Open settings",
     unavailable: "This device has no app for that. Try the other photo button.",
     failed: "The photo could not be added. Check that the device has free space and try again.",
