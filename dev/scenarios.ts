@@ -4,13 +4,7 @@ import { seedDemoPlant } from "./demo/seed-demo-plant";
 import { seedDamagedPlant, seedExtremeMachine, seedLargestPlant } from "./demo/seed-edge-cases";
 import { seedPlantWithPin, seedUnreadablePin } from "./demo/seed-pin";
 import { seedNewerVersion, seedUnreadableMachines } from "./demo/seed-start-failures";
-import {
-  stallExports,
-  denyPhotoAccess,
-  rejectWrites,
-  suspendExports,
-  suspendReads,
-} from "./stand-ins/faults";
+import { denyPhotoAccess, rejectWrites, suspendExports, suspendReads } from "./stand-ins/faults";
 
 export interface Scenario {
   /** Runs once per installation, with working services. */
@@ -32,7 +26,6 @@ export const SCENARIOS = {
   "slow-export": { seed: seedDemoPlant, overrideServices: suspendExports },
   "unreadable-machines": { seed: seedUnreadableMachines },
   "newer-version": { seed: seedNewerVersion },
-  "stalled-export": { seed: seedDamagedPlant, overrideServices: stallExports },
   "slow-storage": { overrideServices: suspendReads },
 } satisfies Record<string, Scenario>;
 

@@ -58,19 +58,3 @@ export function suspendExports(services: Services): Services {
   }
   return { ...services, cacheFiles: { ...services.cacheFiles, openWriter } };
 }
-
-/** Each file in the cache accepts `STALL_WRITE_COUNT` writes, so a progress display stays open. */
-export function stallExports(services: Services): Services {
-  async function openWriter(path: string): Promise<FileWriter> {
-    const writer = await services.cacheFiles.openWriter(path);
-    let writeCount = 0;
-    return {
-      ...writer,
-      write(bytes) {
-        writeCount += 1;
-        return writeCount > STALL_WRITE_COUNT ? createPendingPromise() : writer.write(bytes);
-      },
-    };
-  }
-  return { ...services, cacheFiles: { ...services.cacheFiles, openWriter } };
-}

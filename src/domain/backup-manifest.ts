@@ -13,6 +13,9 @@ export const MAX_BACKUP_BYTES = 4_000_000_000;
 /** Fits a month of day records that each have the largest storable size. */
 export const MAX_BACKUP_ENTRY_BYTES = 50_000_000;
 
+/** Keeps the manifest small however much is damaged. The counts stay exact. */
+export const MAX_NAMED_OMISSION_COUNT = 1000;
+
 const SKIPPED_KEY_PATTERN =
   /^(settings|machines|shifts|lossReasons|calendar|(products|actions):[\w-]+|day:[\w-]+:\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01]))$/;
 
@@ -44,6 +47,8 @@ export const BackupManifest = Schema.Struct({
   photoCount: Count,
   /** Present if the photos of earlier production days were left out to fit the limits. */
   firstPhotoDay: Schema.optional(Day),
+  skippedCount: Count,
+  missingPhotoCount: Count,
   /** The storage keys of the unreadable values that were left out. */
   skippedKeys: Schema.Array(Schema.String.check(Schema.isPattern(SKIPPED_KEY_PATTERN))),
   /** One element per photo whose file was missing or unreadable. */

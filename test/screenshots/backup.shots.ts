@@ -49,7 +49,7 @@ defineShot({
   name: "backup-progress",
   state: "other",
   url: BACKUP_URL,
-  scenario: "stalled-export",
+  scenario: "slow-export",
   steps: ({ page, t }) => pressButton(page, t("backup.create.action")),
 });
 defineShot({

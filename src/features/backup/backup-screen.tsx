@@ -3,7 +3,6 @@ import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
 import Upload04Icon from "@hugeicons/core-free-icons/Upload04Icon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useFailureText } from "@/features/failures/use-failure-text";
 import { useLayout } from "@/theme/use-layout";
@@ -13,9 +12,8 @@ import { EmptyState } from "@/ui/empty-state";
 import { ListRow } from "@/ui/list-row";
 import { Notice } from "@/ui/notice";
 import { Screen } from "@/ui/screen";
-import { TwoPane } from "@/ui/two-pane";
 
-import { BackupContentsCard } from "./backup-contents-card";
+import { BackupContents } from "./backup-contents";
 import { DataScopeRows } from "./data-scope-rows";
 import { OmissionNotices } from "./omission-notices";
 import { ProgressDialog } from "./progress-dialog";
@@ -72,6 +70,7 @@ export function BackupScreen(): ReactElement {
     <Screen
       {...header}
       leading="back"
+      isNarrow
       actions={
         <Button
           variant="filled"
@@ -86,16 +85,8 @@ export function BackupScreen(): ReactElement {
     >
       {failure !== undefined && <Notice tone="danger" message={describeFailure(failure)} />}
       {backup !== undefined && <OmissionNotices backup={backup} />}
-      <TwoPane
-        start={<Card style={styles.growing}>{statusState}</Card>}
-        end={
-          backup === undefined ? (
-            <BackupScope />
-          ) : (
-            <BackupContentsCard title={t("backup.restore.contents")} backup={backup} />
-          )
-        }
-      />
+      <Card isFlush>{statusState}</Card>
+      {backup === undefined ? <BackupScope /> : <BackupContents backup={backup} />}
       <ProgressDialog title={t("backup.create.progress")} progress={progress} />
     </Screen>
   );
@@ -105,7 +96,7 @@ function BackupScope(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Card title={t("backup.scope.title")} isFlush style={styles.growing}>
+      <Card title={t("backup.scope.title")} isFlush>
         <DataScopeRows />
         <ListRow
           icon={SquareLock02Icon}
@@ -118,5 +109,3 @@ function BackupScope(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ growing: { flexGrow: 1 } });

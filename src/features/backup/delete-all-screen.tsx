@@ -13,7 +13,6 @@ import { Card } from "@/ui/card";
 import { ListRow } from "@/ui/list-row";
 import { Notice } from "@/ui/notice";
 import { Screen } from "@/ui/screen";
-import { TwoPane } from "@/ui/two-pane";
 import { useConfirm } from "@/ui/use-confirm";
 import { useHaptic } from "@/ui/use-haptic";
 import { useSubmit } from "@/ui/use-submit";
@@ -54,6 +53,7 @@ export function DeleteAllScreen(): ReactElement {
       title={t("backup.deleteAll.title")}
       subtitle={t("backup.deleteAll.subtitle")}
       leading="back"
+      isNarrow
       actions={
         <Button
           variant="destructive"
@@ -75,20 +75,16 @@ export function DeleteAllScreen(): ReactElement {
           message={describeFailure(failure)}
         />
       )}
-      <TwoPane
-        start={<CurrentDataCard />}
-        end={
-          <Card title={t("backup.deleteAll.scope")} isFlush>
-            <DataScopeRows />
-            <ListRow
-              icon={SquareLock02Icon}
-              title={t("backup.deleteAll.settings")}
-              subtitle={t("backup.deleteAll.settingsDetail")}
-              hasDivider
-            />
-          </Card>
-        }
-      />
+      <CurrentDataCard />
+      <Card title={t("backup.deleteAll.scope")} isFlush>
+        <DataScopeRows />
+        <ListRow
+          icon={SquareLock02Icon}
+          title={t("backup.deleteAll.settings")}
+          subtitle={t("backup.deleteAll.settingsDetail")}
+          hasDivider
+        />
+      </Card>
     </Screen>
   );
 }

@@ -37,7 +37,8 @@ function NamesNotice({ title, names, note }: NamesNoticeProps): ReactElement | n
 export function OmissionNotices({ backup }: { readonly backup: BackupSummary }): ReactElement {
   const context = { ...useDescriptionContext(), machines: backup.machines };
   const { t, format } = context;
-  const { skippedKeys, missingPhotos, firstPhotoDay } = backup.manifest;
+  const { skippedCount, skippedKeys, missingPhotoCount, missingPhotos, firstPhotoDay } =
+    backup.manifest;
   const hasPlaceholders = skippedKeys.some((key) => KEYS_WITH_PLACEHOLDERS.includes(key));
   const photoDayKeys = new Set(
     missingPhotos.map(({ machineId, productionDay }) =>
@@ -47,12 +48,12 @@ export function OmissionNotices({ backup }: { readonly backup: BackupSummary }):
   return (
     <>
       <NamesNotice
-        title={t("backup.contents.skipped", { count: skippedKeys.length })}
+        title={t("backup.contents.skipped", { count: skippedCount })}
         names={skippedKeys.map((key) => describeStoredValue(key, context))}
         note={hasPlaceholders ? t("backup.contents.placeholders") : undefined}
       />
       <NamesNotice
-        title={t("backup.contents.missingPhotos", { count: missingPhotos.length })}
+        title={t("backup.contents.missingPhotos", { count: missingPhotoCount })}
         names={[...photoDayKeys].map((key) => describeStoredValue(key, context))}
       />
       {firstPhotoDay !== undefined && (

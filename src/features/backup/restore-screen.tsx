@@ -11,9 +11,8 @@ import { CardAction } from "@/ui/card";
 import { EmptyState } from "@/ui/empty-state";
 import { Notice } from "@/ui/notice";
 import { Screen } from "@/ui/screen";
-import { TwoPane } from "@/ui/two-pane";
 
-import { BackupContentsCard } from "./backup-contents-card";
+import { BackupContents } from "./backup-contents";
 import { CurrentDataCard } from "./current-data-card";
 import { OmissionNotices } from "./omission-notices";
 import { ProgressDialog } from "./progress-dialog";
@@ -62,6 +61,7 @@ export function RestoreScreen(): ReactElement {
     <Screen
       {...header}
       leading="back"
+      isNarrow
       actions={
         <Button
           variant="filled"
@@ -81,22 +81,12 @@ export function RestoreScreen(): ReactElement {
         />
       )}
       <OmissionNotices backup={backup} />
-      <TwoPane
-        startRatio={0.55}
-        start={
-          <BackupContentsCard
-            title={t("backup.restore.contents")}
-            backup={backup}
-            trailing={<CardAction label={t("backup.restore.chooseAnother")} onPress={chooseFile} />}
-          />
-        }
-        end={
-          <>
-            <CurrentDataCard />
-            {hasData && <Notice tone="warning" message={t("backup.restore.warning")} />}
-          </>
-        }
+      <BackupContents
+        backup={backup}
+        trailing={<CardAction label={t("backup.restore.chooseAnother")} onPress={chooseFile} />}
       />
+      <CurrentDataCard />
+      {hasData && <Notice tone="warning" message={t("backup.restore.warning")} />}
       <ProgressDialog title={t("backup.restore.progress")} progress={progress} />
     </Screen>
   );

@@ -42,11 +42,10 @@ export const backupTexts: Translation<typeof english> = {
       "Eine Sicherung fasst bis zu 4 GB und 65.535 Dateien. Darüber hinaus können Sie die älteren Fotos weglassen.",
   },
   contents: {
-    createdAt: "Erstellt",
+    title: "In dieser Sicherung",
     period: "Zeitraum",
-    file: "Datei",
     machines: "Maschinen",
-    intervals: "Erfasste Intervalle",
+    intervals: "Intervalle",
     breakdowns: "Störungen",
     photos: "Fotos",
     actions: "Maßnahmen",
@@ -75,11 +74,10 @@ export const backupTexts: Translation<typeof english> = {
     subtitle: "Aus einer Sicherungsdatei",
     chooseTitle: "Sicherung auswählen",
     chooseMessage:
-      "Wählen Sie eine Datei wie „taktlog-backup-….zip“. Sie sehen ihren Inhalt, bevor etwas ersetzt wird.",
+      "Suchen Sie eine Zip-Datei, deren Name mit „taktlog-backup“ beginnt. Sie sehen ihren Inhalt, bevor etwas ersetzt wird.",
     choose: "Datei wählen",
-    chooseAnother: "Andere Datei wählen",
-    failedTitle: "Nicht wiederhergestellt. Es wurde nichts geändert",
-    contents: "In dieser Sicherung",
+    chooseAnother: "Andere Datei",
+    failedTitle: "Nichts wiederhergestellt, nichts geändert",
     warning:
       "Das Wiederherstellen ersetzt alles auf diesem Gerät. Erst wenn die ganze Sicherung geprüft ist, ändert sich etwas. Die PIN bleibt, wie sie ist.",
     action: "Wiederherstellen",

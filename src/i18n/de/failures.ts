@@ -69,7 +69,7 @@ export const failuresTexts: Translation<typeof english> = {
     "Diese Daten stammen aus einer neueren Version von Taktlog. Aktualisieren Sie die App, um sie zu öffnen. Es wurde nichts geändert.",
   cancelled: "Abgebrochen. Es wurde nichts geändert.",
   notABackup:
-    "Diese Datei ist keine Taktlog-Sicherung. Wählen Sie eine Datei wie „taktlog-backup-….zip“.",
+    "Diese Datei ist keine Taktlog-Sicherung. Suchen Sie eine Zip-Datei, deren Name mit „taktlog-backup“ beginnt.",
   backupIncomplete:
     "Diese Sicherung ist unvollständig: Ihr Ende fehlt oder ist beschädigt. Kopieren Sie sie noch einmal auf dieses Gerät.",
   backupUnsupportedZip:

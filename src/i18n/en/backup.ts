@@ -38,11 +38,10 @@ export const backupTexts = {
       "One backup holds up to 4 GB and 65,535 files. Beyond that, you can leave out the older photos.",
   },
   contents: {
-    createdAt: "Created",
+    title: "In this backup",
     period: "Period",
-    file: "File",
     machines: "Machines",
-    intervals: "Captured intervals",
+    intervals: "Intervals",
     breakdowns: "Breakdowns",
     photos: "Photos",
     actions: "Actions",
@@ -71,11 +70,10 @@ export const backupTexts = {
     subtitle: "From a backup file",
     chooseTitle: "Choose a backup",
     chooseMessage:
-      "Pick a file named like “taktlog-backup-….zip”. You will see what it holds before anything is replaced.",
+      "Look for a zip file whose name starts with “taktlog-backup”. You will see what it holds before anything is replaced.",
     choose: "Choose file",
-    chooseAnother: "Choose another file",
-    failedTitle: "Not restored. Nothing was changed",
-    contents: "In this backup",
+    chooseAnother: "Change file",
+    failedTitle: "Nothing was restored or changed",
     warning:
       "Restoring replaces everything on this device. Nothing changes until the whole backup has been checked, and the PIN stays as it is.",
     action: "Restore",

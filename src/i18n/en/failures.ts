@@ -60,7 +60,8 @@ export const failuresTexts = {
   newerDataVersion:
     "This data was saved by a newer version of Taktlog. Update the app to open it. Nothing was changed.",
   cancelled: "Cancelled. Nothing was changed.",
-  notABackup: "This file is not a Taktlog backup. Choose a file named like “taktlog-backup-….zip”.",
+  notABackup:
+    "This file is not a Taktlog backup. Look for a zip file whose name starts with “taktlog-backup”.",
   backupIncomplete:
     "This backup is incomplete: its end is missing or damaged. Copy it to this device again.",
   backupUnsupportedZip:

@@ -3,6 +3,7 @@ import {
   BACKUP_FORMAT_VERSION,
   type BackupManifest,
   type BackupSummary,
+  MAX_NAMED_OMISSION_COUNT,
 } from "@/domain/backup-manifest";
 import { EMPTY_CALENDAR } from "@/domain/calendar";
 import type { Machine } from "@/domain/machine";
@@ -150,6 +151,10 @@ export async function exportBackup(
     createdAt,
     firstPhotoDay,
     ...job.tally,
+    skippedCount: job.tally.skippedKeys.length,
+    missingPhotoCount: job.tally.missingPhotos.length,
+    skippedKeys: job.tally.skippedKeys.slice(0, MAX_NAMED_OMISSION_COUNT),
+    missingPhotos: job.tally.missingPhotos.slice(0, MAX_NAMED_OMISSION_COUNT),
     machineMonths: [...storedMonths].map(([machineId, months]) => ({ machineId, months })),
   };
   await writeJson(job, layout.MANIFEST_PATH, manifest);

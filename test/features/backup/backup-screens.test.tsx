@@ -58,6 +58,22 @@ describe("backup", () => {
     expect(screen.getByText("Press 1, 31 Dec 2026")).toBeOnTheScreen();
   });
 
+  test("Cancel ends a running backup and shares nothing", async () => {
+    const { services } = await startStoreWithPlant();
+    await renderApp({ services, url: "/settings/backup" });
+    let resumeBackup = (): void => undefined;
+    const removal = new Promise<void>((resolve) => (resumeBackup = resolve));
+    jest.spyOn(services.cacheFiles, "removeDirectory").mockReturnValueOnce(removal);
+
+    await pressButton("Create backup");
+    await pressButton("Cancel");
+    resumeBackup();
+    await flushUpdates();
+
+    expect(screen.queryByText("Creating the backup")).toBeNull();
+    expect(services.fileExchange.sharedFiles).toEqual([]);
+  });
+
   test("beyond the size limit, a backup without the older photos is offered", async () => {
     const { services } = await startStoreWithPlant();
     const photo = { name: "photo.jpg", isDirectory: false, sizeBytes: 2_500_000_000 };

@@ -1,3 +1,4 @@
+import { listDays } from "@/domain/time";
 import { createBackup } from "@/store/backup-commands";
 
 import {
@@ -88,6 +89,15 @@ test("a machine whose ongoing breakdown was skipped is restored as running", asy
   const { store } = await restoreOnNewDevice(await startWithUnreadable("day:press-1:2027-01-12"));
 
   expect(store.state.getState().machines[0]?.ongoingBreakdownId).toBeUndefined();
+});
+
+test("a backup names at most 1,000 unreadable values and counts all of them", async () => {
+  const keys = listDays("2020-01-01", "2022-12-31").map((day) => `day:press-1:${day}`);
+  const { store } = await startWithUnreadable(...keys);
+
+  const { manifest } = unwrapResult(await createBackup(store));
+
+  expect([manifest.skippedKeys.length, manifest.skippedCount]).toEqual([1000, 1096]);
 });
 
 test("a backup names a missing photo by machine and day", async () => {
