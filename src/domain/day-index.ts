@@ -95,13 +95,15 @@ export function indexDayRecords(index: DayIndex, records: readonly DayRecord[]):
   return { ranges, uncapturedCountByDay };
 }
 
-/** Removes `firstRemovedDay` and every later day. */
-export function truncateDayIndex(index: DayIndex, firstRemovedDay: string): DayIndex {
+export function removeIndexedDays(index: DayIndex, range: DayRange): DayIndex {
   const keptCounts = Object.entries(index.uncapturedCountByDay).filter(
-    ([day]) => day < firstRemovedDay,
+    ([day]) => !isDayInRange(day, range),
   );
   return {
-    ranges: clipRanges(index, { ...ALL_DAYS, lastDay: addDays(firstRemovedDay, -1) }),
+    ranges: [
+      ...clipRanges(index, { ...ALL_DAYS, lastDay: addDays(range.firstDay, -1) }),
+      ...clipRanges(index, { ...ALL_DAYS, firstDay: addDays(range.lastDay, 1) }),
+    ],
     uncapturedCountByDay: Object.fromEntries(keptCounts),
   };
 }

@@ -1,11 +1,11 @@
 import { groupBy } from "@/domain/collection";
 import {
-  ALL_DAYS,
+  type DayRange,
   hasIndexedMonth,
   indexDayRecords,
   listIndexedDays,
   listIndexedMonths,
-  truncateDayIndex,
+  removeIndexedDays,
 } from "@/domain/day-index";
 import type { DayRecord } from "@/domain/day-record";
 import { getPeriodKey } from "@/domain/storage-keys";
@@ -39,22 +39,20 @@ export async function stageDays(
   }
 }
 
-/** Stages the removal of the record for `firstDay` and of every later one. */
-export async function stageDayTruncation(
+/** Stages the removal of the records in `range`, with every value derived from them. */
+export async function stageDayRemoval(
   repository: Repository,
   machineId: string,
-  firstDay: string,
+  range: DayRange,
 ): Promise<void> {
   const index = await readDayIndex(repository, machineId);
-  const removedRange = { ...ALL_DAYS, firstDay };
-  for (const day of listIndexedDays(index, removedRange)) {
+  for (const day of listIndexedDays(index, range)) {
     repository.dayTable.stageRemoval(getPeriodKey("day", machineId, day));
   }
-  const truncatedIndex = truncateDayIndex(index, firstDay);
-  stageDayIndex(repository, machineId, truncatedIndex);
-  for (const month of listIndexedMonths(index, removedRange)) {
-    if (hasIndexedMonth(truncatedIndex, month))
-      await rebuildMonth(repository, { machineId, month });
+  const reducedIndex = removeIndexedDays(index, range);
+  stageDayIndex(repository, machineId, reducedIndex);
+  for (const month of listIndexedMonths(index, range)) {
+    if (hasIndexedMonth(reducedIndex, month)) await rebuildMonth(repository, { machineId, month });
     else stageMonthRemoval(repository, { machineId, month });
   }
 }

@@ -8,7 +8,7 @@ import { DayRecord } from "@/domain/day-record";
 import { MAX_MACHINE_COUNT, RECENT_DAY_COUNT } from "@/domain/limits";
 import { LossReason, Machine, Product, Shift } from "@/domain/machine";
 import { DEFAULT_SETTINGS, Settings } from "@/domain/settings";
-import { getMachineKey } from "@/domain/storage-keys";
+import { getMachineKey, getPeriodKey } from "@/domain/storage-keys";
 
 import type { KeyValueStorage } from "./key-value-storage";
 import { MonthBreakdowns, MonthSummary, PendingCleanup } from "./stored-schemas";
@@ -85,7 +85,10 @@ export function createRepository(storage: KeyValueStorage): Repository {
       createStoredValue(actionTable, getMachineKey("actions", machineId), NO_ITEMS),
     productTable,
     actionTable,
-    dayTable: createTable(context, DayRecord, { cacheSize: DAY_CACHE_SIZE }),
+    dayTable: createTable(context, DayRecord, {
+      cacheSize: DAY_CACHE_SIZE,
+      getKey: ({ machineId, productionDay }) => getPeriodKey("day", machineId, productionDay),
+    }),
     dayIndexTable: createDerivedTable(DayIndex, 1),
     summaryTable: createDerivedTable(MonthSummary, 2),
     monthTotalsTable: createDerivedTable(MonthSummary, 24),

@@ -1,5 +1,6 @@
 import type { Repository } from "./repository";
 import { StorageError } from "./storage-errors";
+import { removeKeys } from "./transaction";
 
 /** A change to a stored shape increments this and adds a migration to `checkSchemaVersion`. */
 export const SCHEMA_VERSION = 1;
@@ -19,5 +20,8 @@ export async function commitVersioned(repository: Repository): Promise<void> {
   if ((await repository.schemaVersion.readIfReadable()) === 0) {
     await repository.schemaVersion.update(() => SCHEMA_VERSION);
   }
+  const tombstoneKeys = repository.transaction.listTombstoneKeys();
   await repository.transaction.commit();
+  // A tombstone reads as missing, so it is harmless if this removal fails.
+  await Promise.allSettled([removeKeys(repository.storage, tombstoneKeys)]);
 }

@@ -33,10 +33,12 @@ export interface TableContext {
   readonly unreadableKeys: Set<string>;
 }
 
-interface TableOptions {
+interface TableOptions<Value> {
   readonly cacheSize: number;
   /** A derived value can be rebuilt, so it is neither reported nor a reason to refuse a save. */
   readonly isDerived?: boolean;
+  /** For a value that names its own key. Under any other key it is unreadable. */
+  readonly getKey?: (value: Value) => string;
 }
 
 export function decodeText<Value>(
@@ -63,11 +65,17 @@ function findSizeError(key: string, text: string): StorageError | undefined {
 export function createTable<Value>(
   { storage, transaction, unreadableKeys }: TableContext,
   schema: Schema.Schema<Value>,
-  { cacheSize, isDerived = false }: TableOptions,
+  { cacheSize, isDerived = false, getKey }: TableOptions<Value>,
 ): Table<Value> {
   const isValue = Schema.is(schema);
   const cache = createBoundedCache<ReadResult<Value>>(cacheSize);
   const staged = new Map<string, ReadResult<Value>>();
+
+  function decodeEntry(key: string, text: string | null): ReadResult<Value> {
+    const result = decodeText(text, isValue);
+    if (result.status !== "found" || getKey === undefined) return result;
+    return getKey(result.value) === key ? result : UNREADABLE;
+  }
 
   async function readMany(keys: readonly string[]): Promise<ReadResult<Value>[]> {
     const results = new Map(keys.map((key) => [key, staged.get(key) ?? cache.get(key)]));
@@ -75,7 +83,7 @@ export function createTable<Value>(
     for (const chunk of splitIntoChunks(uncachedKeys, MAX_KEYS_PER_CALL)) {
       const texts = await storage.getMany(chunk);
       for (const key of chunk) {
-        const result = decodeText(texts[key] ?? null, isValue);
+        const result = decodeEntry(key, texts[key] ?? null);
         if (result.status === "unreadable" && !isDerived) unreadableKeys.add(key);
         cache.set(key, result);
         results.set(key, result);

@@ -17,6 +17,7 @@ interface StagedWrite {
 export interface Transaction {
   stage(key: string, write: StagedWrite): void;
   listStagedKeys(): string[];
+  listTombstoneKeys(): string[];
   /** Rejects, with nothing written, if the storage does. */
   commit(): Promise<void>;
   rollback(): void;
@@ -44,6 +45,8 @@ export function createTransaction(storage: KeyValueStorage): Transaction {
   return {
     stage: (key, write) => writes.set(key, write),
     listStagedKeys: () => [...writes.keys()],
+    listTombstoneKeys: () =>
+      [...writes].flatMap(([key, { text }]) => (text === TOMBSTONE ? key : [])),
     commit: commitWrites,
     rollback: () => endTransaction(false),
   };

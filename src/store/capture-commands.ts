@@ -15,6 +15,7 @@ import { findIndexedDayAfter } from "@/domain/day-index";
 import type { DayRecord, Interval } from "@/domain/day-record";
 import { createFailure, type Result, SUCCESS } from "@/domain/failure";
 import type { Machine } from "@/domain/machine";
+import { toLocalDay } from "@/domain/time";
 import { readDayIndex, readDays } from "@/storage/day-records";
 
 import { stageCapturedDays } from "./action-measurement";
@@ -30,7 +31,7 @@ import { runCommand } from "./run-command";
 
 /** Makes the product of `captured` the machine's current one, unless a later capture exists. */
 async function updateCurrentProduct(
-  { repository }: StoreContext,
+  { repository, nowMs }: StoreContext,
   machine: Machine,
   record: DayRecord,
   captured: Interval,
@@ -39,8 +40,10 @@ async function updateCurrentProduct(
   const isCaptured = ({ status }: Interval): boolean => status === "captured";
   if (record.intervals.findLast(isCaptured)?.id !== captured.id) return;
   const index = await readDayIndex(repository, machine.id);
+  const today = toLocalDay(nowMs);
   let laterDay = findIndexedDayAfter(index, record.productionDay);
-  while (laterDay !== undefined) {
+  // A capture after today was made under a wrong clock and does not count as later.
+  while (laterDay !== undefined && laterDay <= today) {
     const { records } = await readDays(repository, machine.id, [laterDay]);
     if (records.some(({ intervals }) => intervals.some(isCaptured))) return;
     laterDay = findIndexedDayAfter(index, laterDay);

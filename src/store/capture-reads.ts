@@ -63,14 +63,16 @@ export async function readFilledIntervals(
   machineId: string,
 ): Promise<Interval[]> {
   const { repository, nowMs } = context;
+  const machine = await readMachine(repository, machineId);
   const lastDay = toLocalDay(nowMs);
   const range = { firstDay: addDays(lastDay, -MAX_BREAKDOWN_DAY_COUNT - 1), lastDay };
   const days = listUncapturedDays(await readDayIndex(repository, machineId), range);
   const filledIntervals: Interval[] = [];
-  for (const { productionDay, intervals } of (await readDays(repository, machineId, days))
-    .records) {
-    const { dayContext } = await readDaySource(context, machineId, productionDay);
-    if (dayContext.breakdowns.length === 0) continue;
+  for (const { intervals } of (await readDays(repository, machineId, days)).records) {
+    const breakdowns = await readBreakdownsInIntervals(repository, machine, intervals);
+    if (breakdowns.length === 0) continue;
+    // Breakdown minutes depend on neither reasons nor products, which may be unreadable.
+    const dayContext = { machine, breakdowns, nowMs, reasons: [], products: [] };
     filledIntervals.push(
       ...intervals.filter((interval) => isFilledByBreakdowns({ ...dayContext, interval })),
     );

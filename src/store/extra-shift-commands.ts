@@ -69,9 +69,12 @@ async function planExtraShift(
   await stageDays(repository, machine.id, plannedRecords);
 }
 
+/** A second call with the same `input.id` changes nothing. */
 export function addExtraShift(store: AppStore, input: ExtraShift): Promise<Result> {
   return runCommand(store, async (context) => {
     const { repository } = context;
+    const { extraShifts } = await repository.calendar.read();
+    if (extraShifts.some(({ id }) => id === input.id)) return SUCCESS;
     const [failure] = validateExtraShift(input);
     if (failure !== undefined) return createFailure(failure);
     if (input.machineId !== null && (await readMachine(repository, input.machineId)).archived) {

@@ -123,7 +123,7 @@ export async function startStore(store: AppStore): Promise<void> {
   await removeLeftovers(store);
 }
 
-/** Brings intervals, action statuses and `nowMs` up to the clock. */
+/** Brings intervals, action statuses and `nowMs` up to the clock, and repeats a failed cleanup. */
 export async function refreshStore(store: AppStore): Promise<void> {
   const { status, machines } = store.state.getState();
   if (status !== "ready") return;
@@ -133,4 +133,5 @@ export async function refreshStore(store: AppStore): Promise<void> {
   );
   await updateActionStatuses(store);
   await reloadState(store);
+  await resumeCleanup(store);
 }

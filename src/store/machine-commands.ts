@@ -17,7 +17,8 @@ import { type CorrectionOptions, stageCycleCorrection } from "./cycle-correction
 import { resumeCleanup } from "./lifecycle";
 import { readMachine, readMachineUsage, updateMachine } from "./machine-reads";
 import { runCommand } from "./run-command";
-import { replanSchedule, resumeSchedule, suspendSchedule, syncSchedule } from "./schedule-sync";
+import { replanSchedule, resumeSchedule, suspendSchedule } from "./schedule-changes";
+import { syncSchedule } from "./schedule-sync";
 
 type MachineLifecycle = Pick<Machine, "createdAt" | "archived" | "scheduleStartDay">;
 

@@ -106,6 +106,18 @@ test.each([
   expect(store.state.getState().machines[0]?.currentProductId).toBe("housing");
 });
 
+test("a capture made under a clock that ran ahead does not fix the current product", async () => {
+  const testStore = await startWithProducts();
+  const { store } = testStore;
+  await moveClock(testStore, "2037-01-12T12:00:00+01:00");
+  await captureInterval(store, "2037-01-12 06:00", { productId: "housing" });
+  await moveClock(testStore, "2027-01-12T12:00:00+01:00");
+
+  await captureInterval(store, SIX, { productId: "bracket" });
+
+  expect(store.state.getState().machines[0]?.currentProductId).toBe("bracket");
+});
+
 describe("cycle time correction", () => {
   const CORRECTION = {
     machineId: MACHINE_ID,

@@ -2,6 +2,7 @@ import type { DayRecord, Interval } from "@/domain/day-record";
 import { listDueIntervals } from "@/store/due-intervals";
 
 import { MACHINE_ID } from "./builders";
+import { createFakeCrypto } from "./fake-crypto";
 import { createFakeServices, type FakeServices } from "./fake-services";
 import { getDayRecord, type TestStore } from "./test-store";
 
@@ -43,9 +44,15 @@ export function listPhotoPaths(services: FakeServices): string[] {
   return [...services.documentFiles.contents.keys()].sort();
 }
 
-/** Independent services with a copy of the databases, the document files and the time. */
+/**
+ * Independent services with a copy of the databases, the document files and the time. Every clone
+ * generates the same ids, and none that `source` has generated.
+ */
 export function cloneServices(source: FakeServices): FakeServices {
-  const clone = createFakeServices({ crypto: source.crypto });
+  const crypto = createFakeCrypto();
+  const clone = createFakeServices({
+    crypto: { ...crypto, createId: () => `clone-${crypto.createId()}` },
+  });
   clone.clock.setNow(new Date(source.clock.getNowMs()).toISOString());
   for (const [databaseName, { values }] of source.databases) {
     for (const [key, text] of values) clone.openStorage(databaseName).values.set(key, text);
