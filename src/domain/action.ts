@@ -109,7 +109,7 @@ export function getMeasurementDay(doneAt: string, nowMs: number): number {
   return Math.min(Math.max(elapsedDayCount + 1, 1), WINDOW_DAY_COUNT);
 }
 
-export function hasResultWindowEnded(doneAt: string, nowMs: number): boolean {
+function hasResultWindowEnded(doneAt: string, nowMs: number): boolean {
   return nowMs >= toEpochMs(doneAt) + WINDOW_MS;
 }
 

@@ -2,6 +2,7 @@ import { confirmDateTime } from "../support/browser/preview";
 import { defineShot, type ShotContext } from "./define-shot";
 
 const VERIFIED_URL = "/machines/press-2/actions/action-1";
+const LONG_TEXT = "Werkzeugvoreinstellung an der Schnellwechselstation erneuern";
 
 async function pressButton({ page }: ShotContext, name: string | RegExp): Promise<void> {
   await page.getByRole("button", { name, exact: true }).first().click();
@@ -19,7 +20,20 @@ function openAction(context: ShotContext, statusText: string): Promise<void> {
 defineShot({ name: "actions-list", state: "full", url: "/actions" });
 defineShot({ name: "actions-of-machine", state: "other", url: "/machines/press-1/actions" });
 defineShot({ name: "actions-no-machine", state: "other", url: "/actions", scenario: "empty" });
-defineShot({ name: "actions-extremes", state: "other", url: "/actions", scenario: "extremes" });
+defineShot({
+  name: "actions-extremes",
+  state: "other",
+  url: "/actions",
+  scenario: "extremes",
+  steps: async (context) => {
+    const { page, t } = context;
+    await pressButton(context, t("actions.newAction"));
+    await fillField(context, t("actions.form.title"), LONG_TEXT);
+    await fillField(context, t("actions.form.owner"), LONG_TEXT);
+    await page.getByRole("combobox", { name: t("actions.form.reason") }).selectOption({ index: 1 });
+    await pressButton(context, t("common.save"));
+  },
+});
 defineShot({
   name: "actions-empty",
   state: "other",

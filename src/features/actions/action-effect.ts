@@ -22,12 +22,7 @@ export interface Comparison {
 }
 
 /** "noBaseline" and "newLosses" both have a baseline of 0, and differ in the result. */
-export type EffectOutcome =
-  | "notEnoughData"
-  | "noBaseline"
-  | "newLosses"
-  | "verified"
-  | "ineffective";
+type EffectOutcome = "notEnoughData" | "noBaseline" | "newLosses" | "verified" | "ineffective";
 
 export function getEffectOutcome(comparison: Comparison): EffectOutcome {
   const { baselineTotals, resultTotals } = comparison;

@@ -61,7 +61,7 @@ export function ActionRow({
           {progressText}
         </Text>
       </Row>
-      <Text variant="small" tone="secondary" numberOfLines={2}>
+      <Text variant="small" tone="secondary">
         {subtitle}
       </Text>
       <Row gap="md" justify="space-between">
