@@ -20,7 +20,7 @@ interface EffectNotice {
   readonly tone: StatusTone;
 }
 
-export interface EffectDisplay extends Comparison {
+interface EffectDisplay extends Comparison {
   readonly isProvisional: boolean;
   readonly startedDayCount: number;
   readonly badge: StatusDisplay;
