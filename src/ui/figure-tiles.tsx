@@ -12,6 +12,8 @@ import { Row } from "./stack";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
+const MIN_INLINE_BADGE_WINDOW_WIDTH = 1200;
+
 export interface FigureTile {
   readonly label: string;
   readonly value: string;
@@ -63,7 +65,7 @@ function splitIntoRows(tiles: readonly FigureTile[], columnCount: number): Figur
 
 function Tile({ tile, hasDivider }: { readonly tile: FigureTile; readonly hasDivider: boolean }) {
   const { colors } = useTheme();
-  const { hasTwoPanes } = useLayout();
+  const isWide = useLayout().width >= MIN_INLINE_BADGE_WINDOW_WIDTH;
   const { label, value, tone, caption, badge, onPress } = tile;
   const accessibilityLabel = [label, value, badge?.label, caption].filter(Boolean).join(", ");
   const tileStyle = [styles.tile, hasDivider && { borderLeftWidth: 1, borderColor: colors.border }];
@@ -73,13 +75,13 @@ function Tile({ tile, hasDivider }: { readonly tile: FigureTile; readonly hasDiv
         <Text variant="small" tone="secondary" style={styles.label}>
           {label}
         </Text>
-        {badge && hasTwoPanes && <Badge {...badge} />}
+        {badge && isWide && <Badge {...badge} />}
       </Row>
       <Text variant="title" tone={tone} isTabular>
         {value}
       </Text>
       {/* In a narrow tile, a badge beside the label would wrap and misalign the values. */}
-      {badge && !hasTwoPanes && (
+      {badge && !isWide && (
         <Row>
           <Badge {...badge} />
         </Row>
