@@ -53,5 +53,6 @@ defineShot({
   state: "other",
   url: "/evaluation",
   scenario: "fifty-machines",
+  steps: ({ page, t }) => page.getByText(t("plant.ranking")).waitFor(),
 });
 defineShot({ name: "plant-damaged", state: "other", url: "/evaluation", scenario: "damaged" });

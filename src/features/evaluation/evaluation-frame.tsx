@@ -17,6 +17,9 @@ import type { Selection } from "./selection";
 import { updateSelection } from "./update-selection";
 import { useDisplayContext } from "./use-display-context";
 
+/** From this window width, the filters fit the header and the other controls fit one row. */
+const MIN_SINGLE_ROW_WIDTH = 1200;
+
 interface EvaluationFrameProps {
   readonly selection: Selection;
   readonly today: string;
@@ -44,14 +47,15 @@ export function EvaluationFrame({
 }: EvaluationFrameProps): ReactElement {
   const display = useDisplayContext();
   const { t } = display;
-  const { hasTwoPanes } = useLayout();
+  const { width, isPhone } = useLayout();
+  const isWide = width >= MIN_SINGLE_ROW_WIDTH;
   const isTab = machineSelect !== undefined;
   const subject = isTab ? undefined : machineName;
   const details = [
     formatWeekNumber(selection.period, display),
     sums && formatCoverage(sums, display),
   ];
-  const subtitle = [subject, ...(hasTwoPanes ? details : [])].filter(Boolean).join(" · ");
+  const subtitle = [subject, ...(isPhone ? [] : details)].filter(Boolean).join(" · ");
   const viewControl = (
     <SegmentedControl
       label={t("evaluation.view.label")}
@@ -63,7 +67,9 @@ export function EvaluationFrame({
       onChange={(view) => updateSelection({ view })}
     />
   );
-  const periodControls = <PeriodControls selection={selection} today={today} />;
+  const periodControls = (
+    <PeriodControls selection={selection} today={today} isExpanded={!isWide} />
+  );
 
   return (
     <Screen
@@ -73,11 +79,11 @@ export function EvaluationFrame({
       trailing={
         <>
           {machineSelect}
-          {hasTwoPanes && filters}
+          {isWide && filters}
         </>
       }
     >
-      {hasTwoPanes ? (
+      {isWide ? (
         <Row gap="sm" justify="space-between" isWrapping>
           <Row gap="xs">
             {viewControl}
@@ -90,14 +96,17 @@ export function EvaluationFrame({
           <ChipBar>
             {viewControl}
             {filters}
+            {!isPhone && <OeeInfoButton />}
           </ChipBar>
           {periodControls}
-          <Row justify="space-between" style={styles.details}>
-            <Text variant="small" tone="secondary" style={styles.detailText}>
-              {[selection.filter.shiftName, ...details].filter(Boolean).join(" · ")}
-            </Text>
-            <OeeInfoButton />
-          </Row>
+          {isPhone && (
+            <Row justify="space-between" style={styles.details}>
+              <Text variant="small" tone="secondary" style={styles.detailText}>
+                {[selection.filter.shiftName, ...details].filter(Boolean).join(" · ")}
+              </Text>
+              <OeeInfoButton />
+            </Row>
+          )}
         </Column>
       )}
       {children}

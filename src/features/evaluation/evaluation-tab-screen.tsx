@@ -17,8 +17,9 @@ import type { RawParams } from "./selection";
 import { updateSelection } from "./update-selection";
 
 const ALL_MACHINES = "";
-/** Leaves room for the title beside a long machine name. */
-const MAX_SELECT_WIDTH_RATIO = 0.48;
+/** The width that the title and the margins keep beside a long machine name. */
+const TITLE_WIDTH = 178;
+const MAX_SELECT_WIDTH = 280;
 
 export function EvaluationTabScreen({ params }: { readonly params: RawParams }): ReactElement {
   const { t } = useTranslation();
@@ -45,7 +46,7 @@ export function EvaluationTabScreen({ params }: { readonly params: RawParams }):
       onChange={(id) =>
         updateSelection({ machineId: id || undefined, shiftName: undefined, productId: undefined })
       }
-      style={{ maxWidth: width * MAX_SELECT_WIDTH_RATIO }}
+      style={{ maxWidth: Math.min(MAX_SELECT_WIDTH, width - TITLE_WIDTH) }}
     />
   );
   if (machine === undefined)

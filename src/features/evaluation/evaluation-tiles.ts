@@ -9,6 +9,9 @@ import type { FigureTile } from "@/ui/figure-tiles";
 import type { DisplayContext } from "./display-context";
 import { formatShortDuration } from "./period-labels";
 
+/** Eight digits do not fit a tile on a small phone. */
+const MIN_ABBREVIATED_PCS = 10_000_000;
+
 /** The change between the two ratios as displayed, so that the three numbers add up. */
 export function getChangeBadge(
   ratio: number | null,
@@ -43,9 +46,9 @@ export function listOeeTiles(
       previous && previousOee !== null
         ? t(`evaluation.valueBefore.${previous.kind}`, { value: format.formatPercent(previousOee) })
         : t("common.target", { value: format.formatPercent(targetOeePct / 100, 0) }),
-    availability: t("evaluation.stoppedTime", { duration: formatShortDuration(downMin, format) }),
+    availability: t("evaluation.stoppedTime", { duration: format.formatDuration(downMin) }),
     performance: t("evaluation.slowTime", {
-      duration: formatShortDuration(performanceLossMin, format),
+      duration: format.formatDuration(performanceLossMin),
     }),
     quality: t("evaluation.scrapCount", { pieces: format.formatInteger(totals.scrapPcs) }),
   };
@@ -56,6 +59,17 @@ export function listOeeTiles(
     caption: captions[name],
   });
   return [getTile("oee"), getTile("availability"), getTile("performance"), getTile("quality")];
+}
+
+/** In two rows, the factors share the second one. A phone shows them further down the page. */
+export function arrangeTiles(
+  [oeeTile, ...factorTiles]: readonly [FigureTile, ...FigureTile[]],
+  secondTile: FigureTile,
+  layout: { readonly isPhone: boolean; readonly hasTwoPanes: boolean },
+): FigureTile[] {
+  if (layout.isPhone) return [oeeTile, secondTile];
+  if (layout.hasTwoPanes) return [oeeTile, ...factorTiles, secondTile];
+  return [oeeTile, secondTile, ...factorTiles];
 }
 
 export function getLostTimeTile(totals: OeeTotals, { t, format }: DisplayContext): FigureTile {
@@ -73,9 +87,10 @@ export function getGoodPiecesTile(
   targetPcs: number,
   { t, format }: DisplayContext,
 ): FigureTile {
+  const millions = t("evaluation.millions", { value: format.formatNumber(goodPcs / 1_000_000) });
   return {
     label: t("common.goodPieces"),
-    value: format.formatInteger(goodPcs),
+    value: goodPcs < MIN_ABBREVIATED_PCS ? format.formatInteger(goodPcs) : millions,
     caption: t("common.target", { value: format.formatInteger(targetPcs) }),
   };
 }

@@ -12,7 +12,7 @@ import { useLayout } from "@/theme/use-layout";
 import { FigureTiles } from "@/ui/figure-tiles";
 import { TwoPane } from "@/ui/two-pane";
 
-import { getGoodPiecesTile, getLostTimeTile, listOeeTiles } from "./evaluation-tiles";
+import { arrangeTiles, getGoodPiecesTile, getLostTimeTile, listOeeTiles } from "./evaluation-tiles";
 import { ReliabilityCard } from "./reliability-card";
 import { TimeSplitCard } from "./time-split-card";
 import { TrendCard } from "./trend-card";
@@ -28,7 +28,7 @@ interface MachineTrendProps {
 
 export function MachineTrend({ machine, evaluation, options }: MachineTrendProps): ReactElement {
   const display = useDisplayContext();
-  const { isPhone } = useLayout();
+  const layout = useLayout();
   const reasons = useAppState((state) => state.lossReasons);
   const { period, totals } = evaluation;
   const { targetOeePct } = machine;
@@ -41,20 +41,20 @@ export function MachineTrend({ machine, evaluation, options }: MachineTrendProps
     previousQuery.status === "ready"
       ? { kind: period.kind, totals: sumRows(previousQuery.value.rows, options) }
       : undefined;
-  const [oeeTile, ...factorTiles] = listOeeTiles({ totals, targetOeePct, previous }, display);
+  const oeeTiles = listOeeTiles({ totals, targetOeePct, previous }, display);
+  const [, ...factorTiles] = oeeTiles;
   const piecesTile = getGoodPiecesTile(totals.goodPcs, getTargetPcs(totals, targetOeePct), display);
-  // A phone shows the factors below the chart, which keeps the chart in view.
   return (
     <>
-      <FigureTiles
-        tiles={isPhone ? [oeeTile, piecesTile] : [oeeTile, ...factorTiles, piecesTile]}
-      />
+      <FigureTiles tiles={arrangeTiles(oeeTiles, piecesTile, layout)} />
       <TwoPane
         startRatio={CHART_PANE_RATIO}
         start={<TrendCard machine={machine} evaluation={evaluation} />}
         end={
           <>
-            {isPhone && <FigureTiles tiles={[...factorTiles, getLostTimeTile(totals, display)]} />}
+            {layout.isPhone && (
+              <FigureTiles tiles={[...factorTiles, getLostTimeTile(totals, display)]} />
+            )}
             <TimeSplitCard totals={totals} />
             <ReliabilityCard reliability={calculateReliability(totals, reasons)} />
           </>

@@ -80,6 +80,7 @@ interface RankingRowProps {
 function RankingRow({ entry, rank, onSelect }: RankingRowProps): ReactElement {
   const display = useDisplayContext();
   const { t, format, colors } = display;
+  const { isPhone } = useLayout();
   const { key, name, color, minutes, cumulativeRatio, breakdownCount } = entry;
   return (
     <Touchable
@@ -92,7 +93,7 @@ function RankingRow({ entry, rank, onSelect }: RankingRowProps): ReactElement {
       </Text>
       <Dot color={color} />
       <Column flex={1}>
-        <Text weight={rank === 1 ? "medium" : "regular"} numberOfLines={2}>
+        <Text weight={rank === 1 ? "medium" : "regular"} numberOfLines={3}>
           {name}
         </Text>
         {breakdownCount > 0 && (
@@ -101,12 +102,14 @@ function RankingRow({ entry, rank, onSelect }: RankingRowProps): ReactElement {
           </Text>
         )}
       </Column>
-      <Text weight="medium" isTabular>
-        {format.formatMinutes(minutes)}
-      </Text>
-      <Text variant="small" tone="secondary" align="right" isTabular style={styles.share}>
-        {format.formatPercent(cumulativeRatio, 0)}
-      </Text>
+      <View style={isPhone ? styles.stackedValues : styles.values}>
+        <Text weight="medium" isTabular>
+          {format.formatMinutes(minutes)}
+        </Text>
+        <Text variant="small" tone="secondary" align="right" isTabular style={styles.share}>
+          {format.formatPercent(cumulativeRatio, 0)}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -122,6 +125,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  values: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  stackedValues: { alignItems: "flex-end" },
   rank: { minWidth: spacing.lg },
   share: { minWidth: spacing.xxxl },
 });

@@ -8,7 +8,6 @@ import {
   type Period,
   PERIOD_KINDS,
 } from "@/domain/period";
-import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
 import { DayPicker } from "@/ui/day-picker";
 import { PeriodStepper } from "@/ui/period-stepper";
@@ -22,15 +21,21 @@ import { useDisplayContext } from "./use-display-context";
 
 // Keeps the arrows in place while the label changes.
 const STEPPER_WIDTH = 288;
+const MIN_STEPPER_WIDTH = 240;
 
 interface PeriodControlsProps {
   readonly selection: Selection;
   readonly today: string;
+  /** Fills the width, on two lines if necessary. */
+  readonly isExpanded: boolean;
 }
 
-export function PeriodControls({ selection, today }: PeriodControlsProps): ReactElement {
+export function PeriodControls({
+  selection,
+  today,
+  isExpanded,
+}: PeriodControlsProps): ReactElement {
   const { t, format } = useDisplayContext();
-  const { hasTwoPanes } = useLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { period, day } = selection;
   const isCurrent = containsDay(period, today);
@@ -50,9 +55,9 @@ export function PeriodControls({ selection, today }: PeriodControlsProps): React
         }))}
         value={period.kind}
         onChange={(periodKind) => updateSelection({ periodKind })}
-        style={!hasTwoPanes && styles.growing}
+        style={isExpanded && styles.growing}
       />
-      <Row gap="sm" style={[styles.controls, !hasTwoPanes && styles.growing]}>
+      <Row gap="sm" style={[styles.controls, isExpanded && styles.growing]}>
         <PeriodStepper
           label={formatPeriod(period, format)}
           previousLabel={t("evaluation.previousPeriod")}
@@ -62,7 +67,7 @@ export function PeriodControls({ selection, today }: PeriodControlsProps): React
           onPrevious={() => selectPeriod(getPreviousPeriod(period))}
           onNext={() => selectPeriod(getNextPeriod(period))}
           onLabelPress={() => setIsPickerOpen(true)}
-          style={styles.stepper}
+          style={[styles.stepper, { width: isExpanded ? MIN_STEPPER_WIDTH : STEPPER_WIDTH }]}
         />
         <Button
           label={t("common.today")}
@@ -86,5 +91,5 @@ export function PeriodControls({ selection, today }: PeriodControlsProps): React
 const styles = StyleSheet.create({
   controls: { flexShrink: 1 },
   growing: { flexGrow: 1 },
-  stepper: { width: STEPPER_WIDTH, flexGrow: 1, flexShrink: 1 },
+  stepper: { flexGrow: 1, flexShrink: 1 },
 });

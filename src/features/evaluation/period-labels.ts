@@ -8,12 +8,12 @@ import type { Format } from "@/i18n/format";
 import type { DisplayContext } from "./display-context";
 
 const MAX_NAMED_DAY_COUNT = 5;
-const MIN_WHOLE_HOURS_MIN = 100 * 60;
 
-/** Rounds to whole hours from 100 h, where the minutes would overflow a tile. */
+/** "9 h 41 min", "28.2 h" or "172 h", so that it fits a tile on a small phone. */
 export function formatShortDuration(minutes: number, format: Format): string {
-  const isLong = minutes >= MIN_WHOLE_HOURS_MIN;
-  return format.formatDuration(isLong ? Math.round(minutes / 60) * 60 : minutes);
+  const hours = minutes / 60;
+  if (hours < 10) return format.formatDuration(minutes);
+  return `${format.formatNumber(hours, hours < 100 ? 1 : 0)} h`;
 }
 
 export function formatPeriod({ kind, firstDay, lastDay }: Period, format: Format): string {
@@ -37,11 +37,14 @@ export function formatWeekNumber(period: Period, { t }: DisplayContext): string 
 /** `undefined` while no interval is captured or due. */
 export function formatCoverage(
   { totals, dueCount }: PeriodSums,
-  { t }: DisplayContext,
+  { t, format }: DisplayContext,
 ): string | undefined {
   const count = totals.capturedCount + dueCount;
   if (count === 0) return undefined;
-  return t("common.coverage", { captured: totals.capturedCount, count });
+  const captured = format.formatInteger(totals.capturedCount);
+  // `count` selects the plural form, and `replace` supplies the digits with their separators.
+  const replace = { captured, count: format.formatInteger(count) };
+  return t("common.coverage", { captured, count, replace });
 }
 
 /** Names the first days and ends with an ellipsis if there are more. */

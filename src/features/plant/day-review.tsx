@@ -23,7 +23,8 @@ import { ReviewCard } from "./review-card";
 import { useActiveActions } from "./use-active-actions";
 
 const LARGEST_LOSS_COUNT = 3;
-const COLLAPSED_ROW_COUNT = 2;
+const COLLAPSED_BREAKDOWN_COUNT = 3;
+const COLLAPSED_ACTION_COUNT = 2;
 
 interface DayReviewProps {
   readonly selection: Selection;
@@ -80,7 +81,7 @@ function BreakdownsCard({ day }: { readonly day: string }): ReactElement {
         log &&
         [...log.entries].sort((first, second) => getDurationMin(second) - getDurationMin(first))
       }
-      collapsedCount={COLLAPSED_ROW_COUNT}
+      collapsedCount={COLLAPSED_BREAKDOWN_COUNT}
       failed={failure && { failure, retry: loadMore }}
       renderItem={(entry, index) => (
         <LogRow
@@ -106,7 +107,7 @@ function OverdueActionsCard(): ReactElement {
       title={t("plant.overdueActions")}
       emptyText={t("plant.noOverdueActions")}
       items={actions?.filter((action) => isActionOverdue(action, today))}
-      collapsedCount={COLLAPSED_ROW_COUNT}
+      collapsedCount={COLLAPSED_ACTION_COUNT}
       failed={query.status === "failed" ? query : undefined}
       renderItem={(action, index) => (
         <ActionRow

@@ -11,6 +11,7 @@ import {
 } from "@/domain/plant";
 import { getTargetPcs } from "@/domain/totals";
 import {
+  arrangeTiles,
   getGoodPiecesTile,
   getLostTimeTile,
   listOeeTiles,
@@ -43,7 +44,7 @@ export function PlantOverview({
   machineLosses,
 }: PlantOverviewProps): ReactElement {
   const display = useDisplayContext();
-  const { isPhone } = useLayout();
+  const layout = useLayout();
   const shifts = useAppState((state) => state.shifts);
   const { period, filter } = selection;
   const { totals, targetOeePct } = sums;
@@ -55,7 +56,8 @@ export function PlantOverview({
     previousData.map(({ rows }) => sumRows(rows, { filter, shifts })),
   );
   const previous = { kind: period.kind, totals: previousTotals };
-  const [oeeTile, ...factorTiles] = listOeeTiles({ totals, targetOeePct, previous }, display);
+  const oeeTiles = listOeeTiles({ totals, targetOeePct, previous }, display);
+  const [, ...factorTiles] = oeeTiles;
   const lostTimeTile = getLostTimeTile(totals, display);
   const targetPcs = results.reduce(
     (sum, result) => sum + getTargetPcs(result.totals, result.machine.targetOeePct),
@@ -66,14 +68,12 @@ export function PlantOverview({
   const shiftResults = isFiltered ? [] : compareShifts(results, shifts);
   return (
     <>
-      <FigureTiles
-        tiles={isPhone ? [oeeTile, lostTimeTile] : [oeeTile, ...factorTiles, lostTimeTile]}
-      />
+      <FigureTiles tiles={arrangeTiles(oeeTiles, lostTimeTile, layout)} />
       {period.kind === "day" && !isFiltered && (
         <DayReview selection={selection} machineLosses={machineLosses} />
       )}
       <MachineComparison selection={selection} results={results} />
-      {isPhone && (
+      {layout.isPhone && (
         <FigureTiles
           tiles={[...factorTiles, getGoodPiecesTile(totals.goodPcs, targetPcs, display)]}
         />

@@ -24,6 +24,7 @@ export const evaluationTexts: Translation<typeof english> = {
   slowTime: "{{duration}} Tempoverlust",
   goodCount: "{{pieces}} Gutteile",
   scrapCount: "{{pieces}} Ausschuss",
+  millions: "{{value}} Mio.",
   timeSplit: "Wo die Zeit geblieben ist",
   trend: {
     title: {
@@ -56,9 +57,9 @@ export const evaluationTexts: Translation<typeof english> = {
   bucket: {
     previous: "Vorheriger Balken",
     next: "Nächster Balken",
-    openDay: "Tag nach Stunden zeigen",
+    openDay: "Stunden anzeigen",
     captureDay: "Diesen Tag erfassen",
-    openMonth: "Monat nach Tagen zeigen",
+    openMonth: "Tage anzeigen",
   },
   empty: {
     title: "Keine erfassten Daten in diesem Zeitraum",

@@ -4,7 +4,7 @@ import type { Translation } from "../translation";
 export const plantTexts: Translation<typeof english> = {
   oeeToday: "OEE heute",
   lostTime: "Verlustzeit",
-  ofCapturedTime: "Von {{duration}} erfasster Zeit",
+  ofCapturedTime: "Von {{duration}} erfasst",
   intervals_one: "{{captured}} von {{count}} Intervall",
   intervals_other: "{{captured}} von {{count}} Intervallen",
   nothingDue: "Noch nichts fällig",

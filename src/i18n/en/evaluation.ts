@@ -21,6 +21,7 @@ export const evaluationTexts = {
   slowTime: "{{duration}} slow",
   goodCount: "{{pieces}} good",
   scrapCount: "{{pieces}} scrap",
+  millions: "{{value}} M",
   timeSplit: "Where the time went",
   trend: {
     title: {
