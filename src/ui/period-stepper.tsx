@@ -41,7 +41,7 @@ export function PeriodStepper({
   const { colors } = useTheme();
   const texts = (
     <Row justify="center" align="baseline" isWrapping style={styles.texts}>
-      <Text weight="medium" align="center" aria-live="polite">
+      <Text weight="medium" align="center" aria-live="polite" numberOfLines={1}>
         {label}
       </Text>
       {detail !== undefined && (

@@ -58,7 +58,10 @@ export function BreakdownLink({
           {title}
         </Text>
         <Text variant="small" tone="secondary" style={styles.details}>
-          {`${reasonName} · ${duration}`}
+          {reasonName}
+        </Text>
+        <Text variant="small" isTabular>
+          {duration}
         </Text>
       </Row>
       <Icon icon={ArrowRight01Icon} size="small" tone="secondary" />

@@ -16,7 +16,7 @@ import { Column } from "@/ui/stack";
 import { TwoPane } from "@/ui/two-pane";
 
 import type { DraftDispatch, DraftState } from "./capture-draft";
-import { CaptureNotice } from "./capture-notice";
+import { EarlyCaptureNotice, FailureNotice } from "./capture-notices";
 import type { CapturePreview } from "./capture-preview";
 import { DraftKeypad } from "./draft-keypad";
 import { LiveFigures } from "./live-figures";
@@ -57,7 +57,7 @@ export function CaptureBody(props: CaptureBodyProps): ReactElement {
 }
 
 function PlannedOffBody(props: CaptureBodyProps): ReactElement {
-  const { captureContext, state, dispatch, failures, plannedOffSwitch } = props;
+  const { state, dispatch, failures, plannedOffSwitch } = props;
   const { t } = useTranslation();
   return (
     <>
@@ -69,7 +69,7 @@ function PlannedOffBody(props: CaptureBodyProps): ReactElement {
         />
         <NoteRow note={state.draft.note} dispatch={dispatch} />
       </Card>
-      <CaptureNotice captureContext={captureContext} failures={failures} isPlannedOff />
+      <FailureNotice failures={failures} />
       {plannedOffSwitch}
     </>
   );
@@ -79,11 +79,12 @@ function TabletBody(props: CaptureBodyProps): ReactElement {
   const { captureContext, state, dispatch, preview, failures, plannedOffSwitch } = props;
   const { hasTwoPanes } = useLayout();
   const isFixed = useIsCaptureBodyFixed();
-  const pieces = <PiecesCard {...props} />;
+  const pieces = <PiecesCard {...props} isFilling={hasTwoPanes && isFixed} />;
   const losses = (
     <>
       <LossesCard state={state} dispatch={dispatch} preview={preview} isScrollable={isFixed} />
-      <CaptureNotice captureContext={captureContext} failures={failures} />
+      <FailureNotice failures={failures} />
+      <EarlyCaptureNotice captureContext={captureContext} />
       {plannedOffSwitch}
     </>
   );
@@ -115,7 +116,7 @@ function PhoneBody(props: CaptureBodyProps): ReactElement {
     { value: "losses", label: useLossesLabel(preview) },
   ] as const;
   return (
-    <Column flex={1} gap="md">
+    <Column flex={1} gap="sm" style={styles.phoneBody}>
       <LiveFigures preview={preview} targetOeePct={captureContext.machine.targetOeePct} />
       <SegmentedControl
         label={t("capture.section")}
@@ -132,12 +133,13 @@ function PhoneBody(props: CaptureBodyProps): ReactElement {
             dispatch={dispatch}
             onPiecesDone={() => onSectionChange("losses")}
           />
+          <EarlyCaptureNotice captureContext={captureContext} />
           {props.plannedOffSwitch}
         </ScrollPane>
       ) : (
         <LossesCard state={state} dispatch={dispatch} preview={preview} isScrollable />
       )}
-      <CaptureNotice captureContext={captureContext} failures={failures} />
+      <FailureNotice failures={failures} />
       <MinutesSheet {...props} />
     </Column>
   );
@@ -145,5 +147,7 @@ function PhoneBody(props: CaptureBodyProps): ReactElement {
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1, flexShrink: 1 },
-  phonePieces: { gap: spacing.md },
+  // A small phone needs this part of the page margin for the last row of keys.
+  phoneBody: { marginBottom: -spacing.sm },
+  phonePieces: { gap: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { findCaptureBlocker } from "@/domain/capture";
 import type { Interval } from "@/domain/day-record";
 import { getShiftName } from "@/domain/machine";
+import { toLocalDay } from "@/domain/time";
 import { useFormat } from "@/i18n/use-format";
 import type { CaptureSource } from "@/store/capture-reads";
 import { listDueIntervals, listPlantDueIntervals } from "@/store/due-intervals";
@@ -55,8 +56,9 @@ function useCaptureTitles({ captureContext }: CaptureSource): { title: string; s
   const label = getIntervalLabel(interval, format, t).text;
   const planned = t("capture.planned", { minutes: format.formatMinutes(interval.plannedMin) });
   if (isPhone) {
-    const day = format.formatRelativeDay(interval.start, nowMs);
-    return { title: label, subtitle: [machine.name, day, planned].join(" · ") };
+    const isToday = interval.start.startsWith(toLocalDay(nowMs));
+    const days = isToday ? [] : [format.formatDay(interval.start)];
+    return { title: label, subtitle: [machine.name, ...days, planned].join(" · ") };
   }
   const details = [format.formatDay(interval.start), getShiftName(shifts, interval), planned];
   return { title: `${label} · ${machine.name}`, subtitle: details.join(" · ") };
@@ -129,7 +131,7 @@ export function CaptureForm({ source, isPlantQueue }: CaptureFormProps): ReactEl
           label={t("capture.saveAndNext", { remaining: remainingIntervals.length })}
           size="large"
           variant="filled"
-          icon={Tick02Icon}
+          icon={isPhone ? undefined : Tick02Icon}
           isExpanded={isPhone}
           isDisabled={isSaving}
           onPress={() => save(() => showInterval(nextInterval))}

@@ -1,7 +1,7 @@
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
 import GitMergeIcon from "@hugeicons/core-free-icons/GitMergeIcon";
 import MoreVerticalIcon from "@hugeicons/core-free-icons/MoreVerticalIcon";
-import Scissor01Icon from "@hugeicons/core-free-icons/Scissor01Icon";
+import ScissorIcon from "@hugeicons/core-free-icons/ScissorIcon";
 import UndoIcon from "@hugeicons/core-free-icons/UndoIcon";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -87,7 +87,7 @@ export function IntervalMenu({ source, isDirty, onCleared }: IntervalMenuProps):
       >
         {failure && <Notice tone="danger" message={describeFailure(failure)} isFlush />}
         <ListRow
-          icon={Scissor01Icon}
+          icon={ScissorIcon}
           title={t("capture.menu.split")}
           subtitle={hasEntry ? t("capture.menu.clearFirst") : t("capture.menu.splitHint")}
           isDisabled={hasEntry}

@@ -18,6 +18,8 @@ import { TimeSplitBar } from "./time-split-bar";
 const FACTORS = ["availability", "performance", "quality"] as const;
 /** In a narrower window the badge would add a line and move the keypad during typing. */
 const MIN_BADGE_WIDTH = 1200;
+/** A narrower phone has no room for four values of 100.0% at the body size. */
+const MIN_BODY_TEXT_WIDTH = 390;
 
 interface LiveFiguresProps {
   readonly preview: CapturePreview;
@@ -71,7 +73,14 @@ export function LiveFigures({ preview, targetOeePct }: LiveFiguresProps): ReactE
             <Text variant="caption" tone="secondary" numberOfLines={1}>
               {shortLabel}
             </Text>
-            <Text weight="medium" tone={tone} isTabular numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant={width < MIN_BODY_TEXT_WIDTH ? "small" : "body"}
+              weight="medium"
+              tone={tone}
+              isTabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {value}
             </Text>
           </Column>

@@ -1,3 +1,5 @@
+import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
+import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -66,6 +68,7 @@ export function MergeSheet(props: MergeSheetProps): ReactElement {
             key={interval.id}
             label={getIntervalLabel(interval, format, t).text}
             isSelected={selectedIds.includes(interval.id)}
+            icon={selectedIds.includes(interval.id) ? Tick02Icon : Add01Icon}
             onPress={() => toggleInterval(interval.id)}
           />
         ))}

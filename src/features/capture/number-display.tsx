@@ -6,12 +6,15 @@ import { useFormat } from "@/i18n/use-format";
 import type { TextTone } from "@/theme/colors";
 import { useTheme } from "@/theme/theme-provider";
 import { radii, spacing, typography } from "@/theme/tokens";
+import { useLayout } from "@/theme/use-layout";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { Touchable } from "@/ui/touchable";
 
 /** A longer text does not fit half a phone's width at the figure size. */
 const MAX_FIGURE_LENGTH = 5;
+/** A lower phone shows smaller digits, which keeps the whole keypad in view. */
+const MIN_FIGURE_WINDOW_HEIGHT = 800;
 
 interface NumberDisplayProps {
   readonly label: string;
@@ -32,6 +35,8 @@ export function NumberDisplay(props: NumberDisplayProps): ReactElement {
   const { colors } = useTheme();
   const { formatInteger } = useFormat();
   const text = value === undefined ? placeholder : formatInteger(value);
+  const { isPhone, height } = useLayout();
+  const variant = isPhone && height < MIN_FIGURE_WINDOW_HEIGHT ? "title" : "figure";
   const restingColor = isActive ? colors.primary : colors.controlBorder;
   const borderColor = error === undefined ? restingColor : colors.danger.fill;
   return (
@@ -50,10 +55,10 @@ export function NumberDisplay(props: NumberDisplayProps): ReactElement {
       <Text variant="small" tone="secondary">
         {label}
       </Text>
-      <Row gap="xxs" style={styles.value}>
+      <Row gap="xxs" style={{ minHeight: typography[variant].lineHeight }}>
         {text !== undefined && (
           <Text
-            variant={text.length > MAX_FIGURE_LENGTH ? "title" : "figure"}
+            variant={text.length > MAX_FIGURE_LENGTH ? "title" : variant}
             tone={value === undefined ? "secondary" : "primary"}
             isTabular
             numberOfLines={1}
@@ -86,6 +91,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   activeField: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderWidth: 2 },
-  value: { minHeight: typography.figure.lineHeight },
-  caret: { width: spacing.xxs, height: spacing.xxl },
+  caret: { width: spacing.xxs, alignSelf: "stretch", marginVertical: spacing.xs },
 });

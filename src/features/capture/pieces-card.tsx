@@ -13,6 +13,8 @@ import { ProductSelect } from "./product-select";
 
 interface PiecesCardProps extends PieceFieldsProps {
   readonly captureContext: CaptureContext;
+  /** Whether the keys grow to fill the pane's height. */
+  readonly isFilling: boolean;
 }
 
 export function PiecesCard(props: PiecesCardProps): ReactElement {
@@ -23,7 +25,7 @@ export function PiecesCard(props: PiecesCardProps): ReactElement {
     <Card
       title={t("capture.pieces.title")}
       trailing={<ProductSelect {...props} variant="card" />}
-      style={hasTwoPanes && styles.growing}
+      style={props.isFilling && styles.growing}
     >
       {hasTwoPanes ? (
         <>

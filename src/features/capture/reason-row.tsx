@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     alignItems: "baseline",
     columnGap: spacing.sm,
   },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, maxWidth: "100%" },
   growing: { flexGrow: 1 },
   assignButton: {
     alignItems: "center",

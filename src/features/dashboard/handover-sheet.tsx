@@ -67,7 +67,7 @@ export function HandoverSheet(props: HandoverSheetProps): ReactElement {
           isFlush
           tone="warning"
           title={t("dashboard.handover.uncaptured")}
-          message={dueIntervals.map((item) => getIntervalLabel(item, format, t).text).join(", ")}
+          message={dueIntervals.map(({ start }) => format.formatTime(start)).join(", ")}
           action={{
             label: t("dashboard.capture"),
             onPress: () => openLink(getCaptureHref(firstDueInterval)),

@@ -8,6 +8,7 @@ import type { Totals } from "@/domain/totals";
 import { getOeeTone } from "@/features/oee/oee-display";
 import { useFormat } from "@/i18n/use-format";
 import { useTheme } from "@/theme/theme-provider";
+import { spacing } from "@/theme/tokens";
 import { useLayout } from "@/theme/use-layout";
 import { Badge } from "@/ui/badge";
 import { Dot } from "@/ui/dot";
@@ -15,7 +16,9 @@ import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 
 /** Fits "100.0%" with its dot, so that the piece counts of all rows end at one edge. */
-const OEE_WIDTH = 76;
+const OEE_WIDTH = 80;
+/** Longer counts wrap, so that all bars keep one length. */
+const PIECES_WIDTH = 96;
 
 interface IntervalFiguresProps {
   readonly totals: Totals;
@@ -30,12 +33,16 @@ export function IntervalFigures({ totals, targetOeePct }: IntervalFiguresProps):
   return (
     <>
       {!isPhone && (
-        <Text weight="medium" isTabular>
-          {formatInteger(totals.goodPcs)}
-          <Text variant="small" tone="secondary" isTabular>
-            {` / ${formatInteger(totals.idealPcs)}`}
+        <Row align="baseline" justify="flex-end" isWrapping style={styles.pieces}>
+          <Text weight="medium" isTabular>
+            {formatInteger(totals.goodPcs)}
           </Text>
-        </Text>
+          <Text
+            variant="small"
+            tone="secondary"
+            isTabular
+          >{`/ ${formatInteger(totals.idealPcs)}`}</Text>
+        </Row>
       )}
       <Row gap="sm" justify="flex-end" style={styles.oee}>
         <Dot color={colors[getOeeTone(oee, targetOeePct)].fill} />
@@ -65,4 +72,7 @@ export function IntervalStatus({ phase, status }: IntervalStatusProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ oee: { minWidth: OEE_WIDTH } });
+const styles = StyleSheet.create({
+  pieces: { maxWidth: PIECES_WIDTH, columnGap: spacing.xs },
+  oee: { minWidth: OEE_WIDTH },
+});

@@ -25,7 +25,7 @@ import { getStatusText, listLossTexts } from "./interval-texts";
 import type { IntervalSummary } from "./shift-summary";
 
 // Fixed column widths align the bars of all rows. They grow with the system font size.
-const PHONE_WIDTHS = { time: 48, result: 76 };
+const PHONE_WIDTHS = { time: 48, result: 80 };
 const TABLET_WIDTHS = { time: 112, result: 184 };
 
 interface IntervalRowProps {

@@ -97,7 +97,7 @@ function Factor({ factor, ratio }: FactorProps): ReactElement {
       role="group"
       aria-label={`${label}, ${value}`}
       gap="xs"
-      flex={isPhone ? 1 : undefined}
+      style={isPhone && styles.phoneFactor}
     >
       <TextStack justify="space-between">
         <Text variant="small" tone="secondary" numberOfLines={1}>
@@ -112,4 +112,7 @@ function Factor({ factor, ratio }: FactorProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ infoButton: { marginRight: -spacing.md } });
+const styles = StyleSheet.create({
+  phoneFactor: { flexGrow: 1, flexShrink: 1 },
+  infoButton: { marginRight: -spacing.md },
+});

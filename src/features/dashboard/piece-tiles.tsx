@@ -6,6 +6,9 @@ import { NO_VALUE } from "@/i18n/number-format";
 import { useFormat } from "@/i18n/use-format";
 import { FigureTiles } from "@/ui/figure-tiles";
 
+/** A larger count does not fit half the card's width. */
+const MAX_HALF_WIDTH_COUNT = 9_999_999;
+
 interface PieceTilesProps {
   readonly totals: Totals;
   readonly targetOeePct: number;
@@ -27,6 +30,9 @@ export function PieceTiles({ totals, targetOeePct }: PieceTilesProps): ReactElem
     },
   ];
   return (
-    <FigureTiles tiles={hasData ? tiles : tiles.map(({ label }) => ({ label, value: NO_VALUE }))} />
+    <FigureTiles
+      columnCount={Math.max(goodPcs, scrapPcs) > MAX_HALF_WIDTH_COUNT ? 1 : 2}
+      tiles={hasData ? tiles : tiles.map(({ label }) => ({ label, value: NO_VALUE }))}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -21,7 +22,7 @@ import { Column, Row } from "@/ui/stack";
 import { selectShift } from "./dashboard-navigation";
 
 /** A fixed width keeps "Next shift" under the finger while the labels change. */
-const TABLET_STEPPER_WIDTH = 400;
+const TABLET_STEPPER_WIDTH = 368;
 
 interface ShiftHeaderProps {
   readonly dashboard: Dashboard;
@@ -59,6 +60,7 @@ export function ShiftHeader({ dashboard, shift }: ShiftHeaderProps): ReactElemen
       {!isCurrent && (
         <Button
           variant="ghost"
+          icon={Clock01Icon}
           label={t("dashboard.shift.current")}
           onPress={() => selectShift(undefined)}
         />

@@ -15,7 +15,7 @@ export const dashboardTexts: Translation<typeof english> = {
   shift: {
     previous: "Vorige Schicht",
     next: "Nächste Schicht",
-    current: "Aktuelle Schicht",
+    current: "Zur aktuellen Schicht",
     chooseDay: "Tag wählen",
   },
   interval: {

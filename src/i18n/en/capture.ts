@@ -6,7 +6,8 @@ export const captureTexts = {
   saveAndNext: "Save and next ({{remaining}})",
   saved: "{{interval}} saved · OEE {{oee}}",
   savedPlannedOff: "{{interval}} saved without production",
-  early: "This interval runs until {{time}}. It counts with all {{minutes}}, also if saved early.",
+  early:
+    "This interval runs until {{time}}. It counts with all {{minutes}}, even if you save it earlier.",
   timeSplit: "Time split: {{parts}}",
   section: "Part of the form",
   pieces: {
@@ -17,7 +18,7 @@ export const captureTexts = {
     confirmTitle: "Is this count right?",
     confirmMessage: "{{limit}} You entered {{pieces}}.",
     confirm: "Save anyway",
-    correct: "Correct",
+    correct: "Change count",
   },
   product: {
     label: "Product",

@@ -12,7 +12,7 @@ export const dashboardTexts = {
   shift: {
     previous: "Previous shift",
     next: "Next shift",
-    current: "Current shift",
+    current: "Go to current shift",
     chooseDay: "Go to day",
   },
   interval: {
