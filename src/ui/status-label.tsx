@@ -15,9 +15,16 @@ interface StatusLabelProps {
   readonly color?: string;
   /** Replaces the dot; the text then takes the color of `tone` too. */
   readonly icon?: IconSource;
+  readonly numberOfLines?: number;
 }
 
-export function StatusLabel({ label, tone = "neutral", color, icon }: StatusLabelProps) {
+export function StatusLabel({
+  label,
+  tone = "neutral",
+  color,
+  icon,
+  numberOfLines,
+}: StatusLabelProps) {
   const { colors } = useTheme();
   return (
     <Row gap="sm" style={styles.shrinking}>
@@ -26,7 +33,12 @@ export function StatusLabel({ label, tone = "neutral", color, icon }: StatusLabe
       ) : (
         <Dot color={color ?? colors[tone].fill} />
       )}
-      <Text variant="small" tone={icon ? tone : "primary"} style={styles.shrinking}>
+      <Text
+        variant="small"
+        tone={icon ? tone : "primary"}
+        numberOfLines={numberOfLines}
+        style={styles.shrinking}
+      >
         {label}
       </Text>
     </Row>
