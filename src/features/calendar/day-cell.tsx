@@ -1,6 +1,6 @@
-import CalendarAdd01Icon from "@hugeicons/core-free-icons/CalendarAdd01Icon";
-import CalendarMinus01Icon from "@hugeicons/core-free-icons/CalendarMinus01Icon";
-import CalendarRemove01Icon from "@hugeicons/core-free-icons/CalendarRemove01Icon";
+import AddCircleIcon from "@hugeicons/core-free-icons/AddCircleIcon";
+import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
+import UnavailableIcon from "@hugeicons/core-free-icons/UnavailableIcon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -17,9 +17,9 @@ import { Touchable } from "@/ui/touchable";
 import type { DayMark } from "./calendar-days";
 
 export const MARK_STYLES = {
-  noProduction: { icon: CalendarRemove01Icon, tone: "warning" },
-  partlyOff: { icon: CalendarMinus01Icon, tone: "warning" },
-  extraShift: { icon: CalendarAdd01Icon, tone: "info" },
+  noProduction: { icon: UnavailableIcon, tone: "warning" },
+  partlyOff: { icon: Clock01Icon, tone: "warning" },
+  extraShift: { icon: AddCircleIcon, tone: "info" },
 } as const;
 
 interface DayCellProps {

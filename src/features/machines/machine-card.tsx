@@ -72,14 +72,16 @@ export function MachineCard({ machine }: { readonly machine: Machine }): ReactEl
       <Column padding="lg" gap={isPhone ? "sm" : "md"} style={styles.growing}>
         <Column style={styles.growing}>
           <Row gap="md" align="flex-start">
-            <Text variant="heading" numberOfLines={2} style={styles.name}>
-              {name}
-            </Text>
+            <Column flex={1}>
+              <Text variant="heading" numberOfLines={2}>
+                {name}
+              </Text>
+            </Column>
             <View style={styles.status}>
               {ongoingBreakdown ? (
                 <StoppedLabel start={ongoingBreakdown.start} />
               ) : (
-                <StatusLabel {...shiftStatus} />
+                <StatusLabel {...shiftStatus} numberOfLines={1} />
               )}
             </View>
           </Row>
@@ -130,8 +132,7 @@ export function MachineCard({ machine }: { readonly machine: Machine }): ReactEl
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
-  name: { flex: 1 },
-  status: { maxWidth: "55%", paddingTop: spacing.xxs },
+  status: { maxWidth: "50%", paddingTop: spacing.xxs },
   pieces: { paddingBottom: spacing.xs },
   footer: { minHeight: spacing.xl },
 });

@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { reasonColors } from "@/theme/colors";
-import { useTheme } from "@/theme/theme-provider";
+import { lightColors, reasonColors } from "@/theme/colors";
 import { radii, spacing, touchTargets } from "@/theme/tokens";
 import { Field } from "@/ui/field";
 import { Row } from "@/ui/stack";
@@ -18,7 +17,6 @@ interface ColourFieldProps {
 
 export function ColourField({ value, onChange }: ColourFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const label = t("setup.reasons.colour");
   return (
     <Field label={label}>
@@ -35,7 +33,7 @@ export function ColourField({ value, onChange }: ColourFieldProps): ReactElement
           >
             <View style={[styles.swatch, { backgroundColor: colour }]}>
               {colour === value && (
-                <HugeiconsIcon icon={Tick02Icon} color={colors.onFill} strokeWidth={2} />
+                <HugeiconsIcon icon={Tick02Icon} color={lightColors.surface} strokeWidth={2} />
               )}
             </View>
           </Touchable>

@@ -43,7 +43,7 @@ export const setupTexts: Translation<typeof english> = {
     add: "Neue Schicht",
     edit: "Schicht bearbeiten",
     presets: "Schichtmodell",
-    preset: { one: "Eine Schicht", two: "Zwei Schichten", three: "Drei Schichten" },
+    preset: { one: "1-Schicht", two: "2-Schicht", three: "3-Schicht" },
     defaultName: { early: "Frühschicht", late: "Spätschicht", night: "Nachtschicht" },
     none: "Ohne Schicht gibt es an dieser Maschine nichts zu erfassen.",
     changeHint: "Änderungen gelten ab heute. Erfasste Intervalle behalten ihre Zeiten.",
