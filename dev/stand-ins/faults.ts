@@ -1,7 +1,7 @@
 import type { Services } from "@/platform/services";
 import type { FileStorage, FileWriter } from "@/storage/file-storage";
 
-const WRITE_COUNT_LIMIT = 4;
+const SUSPEND_AFTER_BYTES = 100_000;
 
 function rejectWithDiskFull(): Promise<never> {
   return Promise.reject(new Error("database or disk is full (code 13 SQLITE_FULL)"));
@@ -43,16 +43,16 @@ export function suspendReads(services: Services): Services {
   };
 }
 
-/** Lets each file in the cache take `WRITE_COUNT_LIMIT` writes, so that an export stays in progress. */
+/** A cache file stops at `SUSPEND_AFTER_BYTES`, so that an export stays in progress. */
 export function suspendExports(services: Services): Services {
   async function openWriter(path: string): Promise<FileWriter> {
     const writer = await services.cacheFiles.openWriter(path);
-    let writeCount = 0;
+    let byteCount = 0;
     return {
       ...writer,
       write(bytes) {
-        writeCount += 1;
-        return writeCount > WRITE_COUNT_LIMIT ? createPendingPromise() : writer.write(bytes);
+        byteCount += bytes.length;
+        return byteCount > SUSPEND_AFTER_BYTES ? createPendingPromise() : writer.write(bytes);
       },
     };
   }
