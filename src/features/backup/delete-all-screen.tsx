@@ -13,8 +13,8 @@ import { Card } from "@/ui/card";
 import { ListRow } from "@/ui/list-row";
 import { Notice } from "@/ui/notice";
 import { Screen } from "@/ui/screen";
+import { useToast } from "@/ui/toast";
 import { useConfirm } from "@/ui/use-confirm";
-import { useHaptic } from "@/ui/use-haptic";
 import { useSubmit } from "@/ui/use-submit";
 
 import { CurrentDataCard } from "./current-data-card";
@@ -26,7 +26,7 @@ export function DeleteAllScreen(): ReactElement {
   const { isPhone } = useLayout();
   const store = useAppStore();
   const confirm = useConfirm();
-  const playHaptic = useHaptic();
+  const showToast = useToast();
   const confirmSwitch = useSwitchConfirmation();
   const { describeFailure } = useFailureText();
   const [failure, setFailure] = useState<Failure>();
@@ -44,7 +44,7 @@ export function DeleteAllScreen(): ReactElement {
       confirmSwitch("backup.deleteAll.done");
       return;
     }
-    playHaptic("error");
+    showToast(t("backup.deleteAll.failedTitle"), "danger");
     setFailure(result.failure);
   });
 

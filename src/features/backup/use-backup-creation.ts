@@ -7,7 +7,6 @@ import { createBackup, type CreatedBackup, shareBackup } from "@/store/backup-co
 import { useAppStore } from "@/store/store-hooks";
 import { useToast } from "@/ui/toast";
 import { useConfirm } from "@/ui/use-confirm";
-import { useHaptic } from "@/ui/use-haptic";
 import { useSubmit } from "@/ui/use-submit";
 
 import { type OperationProgress, useLongOperation } from "./use-long-operation";
@@ -28,14 +27,13 @@ export function useBackupCreation(): BackupCreation {
   const store = useAppStore();
   const confirm = useConfirm();
   const showToast = useToast();
-  const playHaptic = useHaptic();
   const { progress, runOperation } = useLongOperation();
   const [backup, setBackup] = useState<CreatedBackup>();
   const [failure, setFailure] = useState<Failure>();
 
   function showFailure(nextFailure: Failure): void {
     if (nextFailure.code === "cancelled") return;
-    playHaptic("error");
+    showToast(t("backup.create.failed"), "danger");
     setFailure(nextFailure);
   }
 

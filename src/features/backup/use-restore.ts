@@ -5,8 +5,8 @@ import type { Failure } from "@/domain/failure";
 import { useFormat } from "@/i18n/use-format";
 import { openBackup, type OpenedBackup, restoreBackup } from "@/store/restore-commands";
 import { useAppStore } from "@/store/store-hooks";
+import { useToast } from "@/ui/toast";
 import { useConfirm } from "@/ui/use-confirm";
-import { useHaptic } from "@/ui/use-haptic";
 import { useSubmit } from "@/ui/use-submit";
 
 import { useHasData } from "./use-backup-status";
@@ -28,7 +28,7 @@ export function useRestore(): Restore {
   const store = useAppStore();
   const hasData = useHasData();
   const confirm = useConfirm();
-  const playHaptic = useHaptic();
+  const showToast = useToast();
   const confirmSwitch = useSwitchConfirmation();
   const { progress, runOperation } = useLongOperation();
   const [backup, setBackup] = useState<OpenedBackup>();
@@ -38,7 +38,7 @@ export function useRestore(): Restore {
 
   function showFailure(nextFailure: Failure): void {
     if (nextFailure.code === "cancelled") return;
-    playHaptic("error");
+    showToast(t("backup.restore.failedTitle"), "danger");
     setFailure(nextFailure);
   }
 

@@ -15,6 +15,7 @@ export const backupTexts: Translation<typeof english> = {
     explanation:
       "Ihre Daten liegen nur auf diesem Gerät. Bewahren Sie eine Sicherung woanders auf, etwa auf einem USB-Stick oder Computer. Sie lässt sich auf jedem Tablet oder Telefon wiederherstellen.",
     progress: "Sicherung wird erstellt",
+    failed: "Die Sicherung ist fehlgeschlagen",
     created: "Sicherung erstellt",
     checkCopy:
       "Taktlog sieht nicht, wohin die Datei ging. Bitte prüfen Sie, ob sie angekommen ist.",

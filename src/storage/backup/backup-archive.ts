@@ -59,8 +59,9 @@ export async function openArchive(file: FileReader): Promise<BackupArchive> {
     for (const entry of entries) {
       const { path } = entry;
       if (UNSAFE_PATH_PATTERN.test(path)) throw createEntryError("backupEntryUnsafe", path);
-      const isDuplicate = entryByPath.get(path) !== entry;
-      if (isDuplicate) throw createEntryError("backupEntryDamaged", path);
+      // A path occurs twice, with the same content, if two breakdowns share a photo.
+      const isAmbiguous = entryByPath.get(path)?.crc32 !== entry.crc32;
+      if (isAmbiguous) throw createEntryError("backupEntryDamaged", path);
       checkZipEntry(entry);
     }
   }

@@ -52,17 +52,18 @@ async function exportPhotos(job: BackupJob, breakdown: Breakdown): Promise<Break
   if (firstPhotoDay !== undefined && productionDay < firstPhotoDay) {
     return { ...breakdown, photoUris: [] };
   }
+  const photoUris: string[] = [];
   for (const photoUri of breakdown.photoUris) {
-    if (zip.hasEntry(photoUri)) continue;
     const bytes = await readPhoto(job.documentFiles, getPhotoPath(job.databaseName, photoUri));
     if (bytes === undefined) {
       tally.missingPhotos.push({ machineId, productionDay });
     } else {
       await zip.addStored(photoUri, bytes);
       tally.photoCount += 1;
+      photoUris.push(photoUri);
     }
   }
-  return { ...breakdown, photoUris: breakdown.photoUris.filter((uri) => zip.hasEntry(uri)) };
+  return { ...breakdown, photoUris };
 }
 
 function tallyRecord(tally: BackupTally, record: DayRecord): void {

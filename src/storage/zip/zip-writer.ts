@@ -16,7 +16,7 @@ import {
 } from "./zip-format";
 
 // fflate compresses, and this module writes the headers. fflate's `Zip` retains a stream object per
-// entry until the end, and gives stored entries a data descriptor, which streaming readers refuse.
+// entry (1.1 kB), and gives stored entries a data descriptor, which streaming readers can misread.
 
 /** Without a JIT, level 1 is no faster and 16% larger, and level 6 is slower and 13% smaller. */
 const DEFLATE_OPTIONS = { level: 3 } as const;
@@ -25,7 +25,6 @@ const ZIP_VERSION = 20;
 const ENTRY_DATE = 0x21;
 
 export interface ZipWriter {
-  hasEntry(path: string): boolean;
   addStored(path: string, bytes: Uint8Array): Promise<void>;
   addDeflated(path: string, text: string): Promise<void>;
   /** Writes the central directory and resolves with the size of the archive in bytes. */
@@ -52,37 +51,55 @@ function encodeLocalHeader(entry: ZipEntry): Uint8Array {
   return bytes;
 }
 
-function encodeDirectory(entries: readonly ZipEntry[], directoryOffset: number): Uint8Array {
-  let directoryBytes = 0;
-  for (const { path } of entries) directoryBytes += DIRECTORY_HEADER.sizeBytes + path.length;
-  const bytes = new Uint8Array(directoryBytes + END_RECORD.sizeBytes);
+function encodeDirectoryHeader(entry: ZipEntry): Uint8Array {
+  const bytes = new Uint8Array(DIRECTORY_HEADER.sizeBytes + entry.path.length);
   const view = createView(bytes);
-  let start = 0;
-  for (const entry of entries) {
-    view.setUint32(start, DIRECTORY_HEADER.signature, true);
-    view.setUint16(start + 4, ZIP_VERSION, true);
-    setSharedFields(view, start + 6, entry);
-    view.setUint32(start + 42, entry.headerOffset, true);
-    bytes.set(strToU8(entry.path), start + DIRECTORY_HEADER.sizeBytes);
-    start += DIRECTORY_HEADER.sizeBytes + entry.path.length;
-  }
-  view.setUint32(start, END_RECORD.signature, true);
-  view.setUint16(start + 8, entries.length, true);
-  view.setUint16(start + 10, entries.length, true);
-  view.setUint32(start + 12, directoryBytes, true);
-  view.setUint32(start + 16, directoryOffset, true);
+  view.setUint32(0, DIRECTORY_HEADER.signature, true);
+  view.setUint16(4, ZIP_VERSION, true);
+  setSharedFields(view, 6, entry);
+  view.setUint32(42, entry.headerOffset, true);
+  bytes.set(strToU8(entry.path), DIRECTORY_HEADER.sizeBytes);
+  return bytes;
+}
+
+function encodeEndRecord(
+  entryCount: number,
+  directoryBytes: number,
+  directoryOffset: number,
+): Uint8Array {
+  const bytes = new Uint8Array(END_RECORD.sizeBytes);
+  const view = createView(bytes);
+  view.setUint32(0, END_RECORD.signature, true);
+  view.setUint16(8, entryCount, true);
+  view.setUint16(10, entryCount, true);
+  view.setUint32(12, directoryBytes, true);
+  view.setUint32(16, directoryOffset, true);
   return bytes;
 }
 
 /** Writes each entry to `file` at once. Paths must be ASCII. The caller closes `file`. */
 export function createZipWriter(file: FileWriter): ZipWriter {
-  const entryByPath = new Map<string, ZipEntry>();
+  // The encoded directory is all that grows with the archive: about 130 bytes per entry.
+  let directory = new Uint8Array(0);
+  let directoryBytes = 0;
+  let entryCount = 0;
   let sizeBytes = 0;
+
+  function appendToDirectory(header: Uint8Array): void {
+    if (directoryBytes + header.length > directory.length) {
+      const grownDirectory = new Uint8Array(2 * (directoryBytes + header.length));
+      grownDirectory.set(directory);
+      directory = grownDirectory;
+    }
+    directory.set(header, directoryBytes);
+    directoryBytes += header.length;
+    entryCount += 1;
+  }
 
   async function writeBytes(bytes: Uint8Array): Promise<void> {
     sizeBytes += bytes.length;
-    if (sizeBytes > MAX_BACKUP_BYTES || entryByPath.size > MAX_BACKUP_ENTRY_COUNT) {
-      const message = `Archive exceeds its limits at ${sizeBytes} bytes and ${entryByPath.size} entries`;
+    if (sizeBytes > MAX_BACKUP_BYTES || entryCount > MAX_BACKUP_ENTRY_COUNT) {
+      const message = `Archive exceeds its limits at ${sizeBytes} bytes and ${entryCount} entries`;
       throw new StorageError(message, { code: "backupTooLarge" });
     }
     await file.write(bytes);
@@ -98,17 +115,18 @@ export function createZipWriter(file: FileWriter): ZipWriter {
       uncompressedBytes: content.length,
       headerOffset: sizeBytes,
     };
-    entryByPath.set(path, entry);
+    appendToDirectory(encodeDirectoryHeader(entry));
     await writeBytes(encodeLocalHeader(entry));
     await writeBytes(data);
   }
 
   return {
-    hasEntry: (path) => entryByPath.has(path),
     addStored: (path, bytes) => addEntry(path, METHOD_STORED, bytes),
     addDeflated: (path, text) => addEntry(path, METHOD_DEFLATED, strToU8(text)),
     async finish() {
-      await writeBytes(encodeDirectory([...entryByPath.values()], sizeBytes));
+      const directoryOffset = sizeBytes;
+      await writeBytes(directory.subarray(0, directoryBytes));
+      await writeBytes(encodeEndRecord(entryCount, directoryBytes, directoryOffset));
       return sizeBytes;
     },
   };

@@ -13,6 +13,7 @@ import {
   DECEMBER_PHOTO_URI,
   editArchive,
   getStoredData,
+  JANUARY_PHOTO_URI,
   restoreBytes,
   startStoreWithPlant,
 } from "../../support/backup";
@@ -106,6 +107,18 @@ test("a stored photo with zip signatures in it and a data descriptor restores wh
   unwrapResult(await restoreBytes(target, bytes));
 
   expect(getStoredData(target).files).toEqual(getStoredData(source).files);
+});
+
+test("a backup in which two breakdowns share a photo restores", async () => {
+  const source = await startStoreWithPlant();
+  const { values } = source.services.openStorage("taktlog-a");
+  const key = "day:press-1:2027-01-12";
+  values.set(key, values.get(key)?.replace(JANUARY_PHOTO_URI, DECEMBER_PHOTO_URI) ?? "");
+  const target = await startTestStore();
+
+  unwrapResult(await restoreBytes(target, await createBackupBytes(source)));
+
+  expect(Object.keys(getStoredData(target).files)).toEqual([DECEMBER_PHOTO_URI]);
 });
 
 test("a restore keeps the PIN of the device", async () => {
