@@ -3,7 +3,7 @@ import { defineShot, type ShotContext } from "./define-shot";
 
 const NEW_URL = "/machines/packing-line/breakdowns/new";
 const COMMENT =
-  "Blanks jam at the feeder exit. Cleared it twice, then took the cover off and found a bent guide. Spare is ordered; run at normal speed and watch the exit.";
+  "Cartons jam at the sealer. Cleared it twice, then found a bent guide. The spare is ordered.";
 
 function pressButton({ page }: ShotContext, name: string): Promise<void> {
   return page.getByRole("button", { name }).last().click();
@@ -91,7 +91,7 @@ defineShot({
 defineShot({ name: "breakdown-log", state: "full", url: "/breakdowns" });
 defineShot({ name: "breakdown-log-ongoing", state: "other", url: "/machines/mill-3/breakdowns" });
 defineShot({
-  name: "breakdown-log-empty",
+  name: "breakdown-log-fifty-machines",
   state: "other",
   url: "/breakdowns",
   scenario: "fifty-machines",

@@ -43,7 +43,7 @@ export function LogRow(props: LogRowProps): ReactElement {
     return formatBreakdownTimes(format, start, durationMin);
   }
 
-  const facts = [hasMachineName && machine?.name, formatSpan(), authorInitials].filter(Boolean);
+  const facts = [formatSpan(), hasMachineName && machine?.name, authorInitials].filter(Boolean);
   const duration =
     durationMin === null ? t("breakdowns.stillStopped") : format.formatDuration(durationMin);
   const photoCount =
@@ -74,7 +74,7 @@ export function LogRow(props: LogRowProps): ReactElement {
             </Text>
           )}
         </Row>
-        <Text variant="small" tone="secondary" numberOfLines={2} isTabular>
+        <Text variant="small" tone="secondary" numberOfLines={1} isTabular>
           {facts.join(" · ")}
         </Text>
       </Column>
