@@ -11,6 +11,9 @@ import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { Touchable } from "@/ui/touchable";
 
+/** Below 100 h, all rows keep hours and minutes, so that they compare at a glance. */
+const MIN_SHORTENED_MIN = 100 * 60;
+
 interface ComparisonRowProps {
   readonly name: string;
   readonly totals: OeeTotals;
@@ -33,7 +36,11 @@ export function ComparisonRow({
   const { t, format, colors } = useDisplayContext();
   const { oee } = calculateOee(totals);
   const oeeText = format.formatPercent(oee);
-  const duration = formatShortDuration(getLostMin(totals), format);
+  const lostMin = getLostMin(totals);
+  const duration =
+    lostMin < MIN_SHORTENED_MIN
+      ? format.formatDuration(lostMin)
+      : formatShortDuration(lostMin, format);
   const lostText = oee === null ? t("evaluation.state.due") : t("plant.lostDuration", { duration });
   return (
     <Touchable
