@@ -128,11 +128,13 @@ function PhoneBody(props: CaptureBodyProps): ReactElement {
         <ScrollPane contentStyle={styles.phonePieces}>
           <ProductSelect {...props} variant="header" />
           <PieceFields {...props} />
-          <DraftKeypad
-            target={state.target}
-            dispatch={dispatch}
-            onPiecesDone={() => onSectionChange("losses")}
-          />
+          <Card isFlush style={styles.phoneKeypad}>
+            <DraftKeypad
+              target={state.target}
+              dispatch={dispatch}
+              onPiecesDone={() => onSectionChange("losses")}
+            />
+          </Card>
           <EarlyCaptureNotice captureContext={captureContext} />
           {props.plannedOffSwitch}
         </ScrollPane>
@@ -149,5 +151,6 @@ const styles = StyleSheet.create({
   growing: { flexGrow: 1, flexShrink: 1 },
   // A small phone needs this part of the page margin for the last row of keys.
   phoneBody: { marginBottom: -spacing.sm },
+  phoneKeypad: { flexGrow: 1, padding: spacing.sm },
   phonePieces: { gap: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getShiftName, type Machine } from "@/domain/machine";
+import { toLocalDay } from "@/domain/time";
 import { useFormat } from "@/i18n/use-format";
 import type { ShiftDetail } from "@/store/dashboard-reads";
 import { useAppState, useNowMs } from "@/store/store-hooks";
@@ -19,9 +20,12 @@ interface HandoverCardProps {
 
 export function HandoverCard({ machine, shift }: HandoverCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormat();
+  const { formatDay, formatPercent } = useFormat();
   const shifts = useAppState((state) => state.shifts);
-  const summary = summarizeShift(shift, useNowMs());
+  const nowMs = useNowMs();
+  const summary = summarizeShift(shift, nowMs);
+  const { oee } = summary.figures;
+  const hasEndedToday = shift.end.startsWith(toLocalDay(nowMs));
   const [isOpen, setIsOpen] = useState(false);
   const title = t("dashboard.handover.title", { shiftName: getShiftName(shifts, shift) });
   const noteCount = shift.intervals.filter(({ note }) => note !== "").length;
@@ -29,7 +33,8 @@ export function HandoverCard({ machine, shift }: HandoverCardProps): ReactElemen
   const uncapturedCount = summary.dueIntervals.length;
   const isStillStopped = shift.breakdowns.some(({ durationMin }) => durationMin === null);
   const facts = [
-    t("dashboard.handover.oee", { value: formatPercent(summary.figures.oee) }),
+    !hasEndedToday && formatDay(shift.productionDay),
+    oee !== null && t("dashboard.handover.oee", { value: formatPercent(oee) }),
     noteCount > 0 && t("dashboard.handover.noteCount", { count: noteCount }),
     breakdownCount > 0 && t("dashboard.handover.breakdownCount", { count: breakdownCount }),
     uncapturedCount > 0 && t("dashboard.handover.uncapturedCount", { uncapturedCount }),
