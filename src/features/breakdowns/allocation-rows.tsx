@@ -42,6 +42,15 @@ export function AllocationRows({
   const hasOtherDay = shares.some(({ interval }) => !interval.start.startsWith(start.slice(0, 10)));
   return (
     <>
+      {unallocatedMin > 0 && (
+        <Notice
+          isFlush
+          tone="warning"
+          message={t("breakdowns.allocation.unallocated", {
+            duration: formatDuration(unallocatedMin),
+          })}
+        />
+      )}
       {shares.slice(0, MAX_ROW_COUNT).map((share, index) => (
         <ShareRow
           key={share.interval.id}
@@ -58,15 +67,6 @@ export function AllocationRows({
           value={formatDuration(sumShareMin(hiddenShares))}
           tone="secondary"
           hasDivider
-        />
-      )}
-      {unallocatedMin > 0 && (
-        <Notice
-          isFlush
-          tone="warning"
-          message={t("breakdowns.allocation.unallocated", {
-            duration: formatDuration(unallocatedMin),
-          })}
         />
       )}
       {isOngoing && <Notice isFlush tone="neutral" message={t("breakdowns.allocation.ongoing")} />}
