@@ -25,10 +25,6 @@ export function isDayInRange(day: string, { firstDay, lastDay }: DayRange): bool
   return firstDay <= day && day <= lastDay;
 }
 
-export function hasIndexedDay(index: DayIndex, day: string): boolean {
-  return index.ranges.some((range) => isDayInRange(day, range));
-}
-
 function clipRanges(index: DayIndex, { firstDay, lastDay }: DayRange): DayRange[] {
   return index.ranges
     .map((range) => ({

@@ -114,7 +114,11 @@ test("an extra shift long before the machine was created is kept", async () => {
 });
 
 test("a corrected clock withdraws the result of an action before its day 14", async () => {
-  const testStore = await startWithHistory();
+  const testStore = await startStoreWithMachine({
+    now: "2027-01-11T11:20:00+01:00",
+    intervalMin: 480,
+  });
+  await moveClock(testStore, NOW);
   const action = {
     id: "action-1",
     machineId: MACHINE_ID,
@@ -126,13 +130,20 @@ test("a corrected clock withdraws the result of an action before its day 14", as
     progressPct: 100,
     status: "done" as const,
   };
-  unwrapResult(await saveAction(testStore.store, action, { isNew: true }));
+  await captureInterval(testStore.store, "2027-01-11 06:00", { stepperMinByReasonId: { jam: 48 } });
+  await captureInterval(testStore.store, "2027-01-12 06:00");
+  const doneAtMs = Date.parse("2027-01-12T00:00:00+01:00");
+  unwrapResult(await saveAction(testStore.store, { ...action, doneAtMs }, { isNew: true }));
+  const readActions = (): unknown => parseStoredValue(testStore.services, "actions:press-1", []);
   await moveClock(testStore, "2037-01-12T11:20:00+01:00");
+  const actionsAhead = readActions();
 
   await moveClock(testStore, NOW);
 
-  const [stored] = parseStoredValue<object[]>(testStore.services, "actions:press-1", []);
-  expect(stored).not.toHaveProperty("resultTotals");
+  expect([actionsAhead, readActions()]).toMatchObject([
+    [{ status: "verified" }],
+    [{ status: "done" }],
+  ]);
 });
 
 describe.each(["Europe/London", "Asia/Tokyo", "Pacific/Kiritimati", "Pacific/Pago_Pago"])(

@@ -1,10 +1,11 @@
 import fc from "fast-check";
 
+import { addDays, toLocalDay } from "@/domain/time";
 import { refreshStore } from "@/store/lifecycle";
 
 import { createFakeClock } from "../support/fake-clock";
 import { createFakeServices } from "../support/fake-services";
-import { listStoredRecords } from "../support/stored-data";
+import { listStoredKeys, listStoredRecords } from "../support/stored-data";
 import { startTestStore } from "../support/test-store";
 import { resetTimeZone } from "../support/time-zone";
 import { APP_OPERATIONS } from "./model/app-operations";
@@ -29,6 +30,7 @@ const COMMAND_COUNT = Number(process.env.COMMAND_COUNT ?? 1500);
 const SEED = Number(process.env.COMMAND_SEED ?? 1);
 const STEPS_PER_SEQUENCE = 80;
 const STEPS_PER_FULL_CHECK = 10;
+const MAX_SHRINK_COUNT = 40;
 const TIMEOUT_MS = 120_000 + COMMAND_COUNT * 100;
 
 const OPERATIONS = {
@@ -85,7 +87,8 @@ type Sequence = typeof sequenceArbitrary extends fc.Arbitrary<infer Value> ? Val
 
 const statistics = { commandCount: 0, acceptedCount: 0, acceptedNames: new Set<string>() };
 
-async function runStep(simulation: Simulation, name: string, seed: number): Promise<void> {
+/** Resolves with `false` if the step was refused or had no target, and so changed nothing. */
+async function runStep(simulation: Simulation, name: string, seed: number): Promise<boolean> {
   const { store, services, modelByMachineId } = simulation;
   const choices = createChoices(seed);
   const machine = choices.findItem(store.state.getState().machines);
@@ -96,16 +99,17 @@ async function runStep(simulation: Simulation, name: string, seed: number): Prom
 
   const result = await OPERATIONS[name]?.({ simulation, store, choices, machine, model, nowMs });
 
-  if (result === undefined) return;
+  if (result === undefined) return false;
   statistics.commandCount += 1;
   if (result.ok) {
     statistics.acceptedCount += 1;
     statistics.acceptedNames.add(name);
-    return;
+    return true;
   }
   // Without injected faults, "storageFailed" can only be an exception in the code.
   expect(result.failure).not.toMatchObject({ code: "storageFailed" });
   expect(services.io.calls.filter(({ operation }) => operation === "setMany")).toEqual([]);
+  return false;
 }
 
 function checkRecords({ services, modelByMachineId }: Simulation): void {
@@ -117,8 +121,17 @@ function checkRecords({ services, modelByMachineId }: Simulation): void {
   }
 }
 
+/** Such a record is removed by the next refresh or start once its last entry is deleted. */
+function hasRecordFromWrongClock({ services }: Simulation): boolean {
+  const today = toLocalDay(services.clock.getNowMs());
+  const days = listStoredKeys(services, "day:").map((key) => key.slice(-today.length));
+  return days.some((day) => day > today || day < addDays(today, -366));
+}
+
 async function checkDerivedValues(simulation: Simulation): Promise<void> {
-  if (simulation.isRefreshPending) await refreshStore(simulation.store);
+  if (simulation.isRefreshPending || hasRecordFromWrongClock(simulation)) {
+    await refreshStore(simulation.store);
+  }
   simulation.isRefreshPending = false;
   for (const machineId of simulation.modelByMachineId.keys()) {
     expectDirectSums(simulation.services, machineId);
@@ -135,8 +148,7 @@ async function runSequence({ startTime, machineSeed, steps }: Sequence): Promise
   const simulation = { ...testStore, modelByMachineId: new Map(), isRefreshPending: false };
   await addMachine(simulation, createChoices(machineSeed));
   for (const [index, { name, seed }] of steps.entries()) {
-    await runStep(simulation, name, seed);
-    checkRecords(simulation);
+    if (await runStep(simulation, name, seed)) checkRecords(simulation);
     if ((index + 1) % STEPS_PER_FULL_CHECK === 0) await checkDerivedValues(simulation);
   }
   await checkDerivedValues(simulation);
@@ -147,7 +159,10 @@ afterEach(resetTimeZone);
 test(
   `the invariants hold over ${COMMAND_COUNT} random commands, restarts and clock changes`,
   async () => {
-    const property = fc.asyncProperty(sequenceArbitrary, runSequence);
+    const property = fc.asyncProperty(
+      fc.limitShrink(sequenceArbitrary, MAX_SHRINK_COUNT),
+      runSequence,
+    );
 
     for (let seed = SEED * 1_000_000; statistics.commandCount < COMMAND_COUNT; seed += 1) {
       await fc.assert(property, { seed, numRuns: 1 });
