@@ -70,7 +70,7 @@ export function listOpenIntervals(records: readonly DayRecord[], nowMs: number):
     .filter((interval) => ["upcoming", "running"].includes(getIntervalPhase(interval, nowMs)));
 }
 
-function applyFilter<Item extends Filterable>(
+export function applyFilter<Item extends Filterable>(
   items: readonly Item[],
   { filter: { shiftName, productId }, shifts }: Pick<EvaluationOptions, "filter" | "shifts">,
 ): Item[] {

@@ -10,7 +10,7 @@ import {
 import { calculateTimeSplit, type OeeTotals, sumPlantTotals } from "./oee";
 import { buildPareto, rankLosses } from "./pareto";
 import type { SummaryRow } from "./summary";
-import { sumTotals, type Totals } from "./totals";
+import { getTargetPcs, sumTotals, type Totals } from "./totals";
 import { getNameKey } from "./typed-input";
 
 interface MachineTotals {
@@ -76,6 +76,14 @@ export function sumPlant(sumsList: readonly MachineSums[]): PlantSums {
     dueCount: sumsList.reduce((sum, { dueCount }) => sum + dueCount, 0),
     targetOeePct: getPlantTargetPct(sumsList),
   };
+}
+
+/** The good pieces that each machine's captured time yields at its own target. */
+export function sumTargetPcs(sumsList: readonly MachineTotals[]): number {
+  return sumsList.reduce(
+    (sum, { machine, totals }) => sum + getTargetPcs(totals, machine.targetOeePct),
+    0,
+  );
 }
 
 /** The captured time that did not go into good pieces. */

@@ -11,14 +11,20 @@ import { readDays } from "@/storage/day-records";
 
 import type { AppStore, StoreContext } from "./app-store";
 import { readPeriodData } from "./evaluation-reads";
-import { runQuery } from "./run-command";
+import { type ProgressListener, runQuery } from "./run-command";
 import { yieldToEventLoop } from "./yield-to-event-loop";
 
-const MACHINES_PER_QUERY = 8;
+export const MACHINES_PER_QUERY = 8;
 const MAX_SEARCHED_DAY_COUNT = 31;
 
 /** By machine id. */
 export type PlantData = ReadonlyMap<string, PeriodData>;
+
+interface LoadOptions {
+  readonly signal?: AbortSignal;
+  /** Called between two queries. */
+  readonly onProgress?: ProgressListener;
+}
 
 /**
  * Reads `period` of every machine, archived ones included, in several queries so that saves and
@@ -27,11 +33,16 @@ export type PlantData = ReadonlyMap<string, PeriodData>;
 export async function loadPlantData(
   store: AppStore,
   period: Period,
-  signal?: AbortSignal,
+  { signal, onProgress }: LoadOptions = {},
 ): Promise<Result<PlantData>> {
   const dataByMachineId = new Map<string, PeriodData>();
-  for (const machines of splitIntoChunks(store.state.getState().machines, MACHINES_PER_QUERY)) {
-    if (dataByMachineId.size > 0) await yieldToEventLoop();
+  const allMachines = store.state.getState().machines;
+  for (const machines of splitIntoChunks(allMachines, MACHINES_PER_QUERY)) {
+    if (signal?.aborted) break;
+    if (dataByMachineId.size > 0) {
+      onProgress?.(dataByMachineId.size / allMachines.length);
+      await yieldToEventLoop();
+    }
     const result = await runQuery(store, async (context) => {
       for (const { id: machineId } of machines) {
         if (signal?.aborted) return;

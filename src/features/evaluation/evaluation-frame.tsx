@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { PeriodSums } from "@/domain/evaluation";
+import { ReportButton } from "@/features/report/report-button";
 import { spacing } from "@/theme/tokens";
 import { useLayout } from "@/theme/use-layout";
 import { ChipBar } from "@/ui/chip";
@@ -21,6 +22,8 @@ import { useDisplayContext } from "./use-display-context";
 const MIN_SINGLE_ROW_WIDTH = 1200;
 
 interface EvaluationFrameProps {
+  /** `null` for the plant. */
+  readonly machineId: string | null;
   readonly selection: Selection;
   readonly today: string;
   /** The label of the view beside "Pareto". */
@@ -36,6 +39,7 @@ interface EvaluationFrameProps {
 
 /** The header and the controls that the evaluations of a machine and of the plant share. */
 export function EvaluationFrame({
+  machineId,
   selection,
   today,
   trendLabel,
@@ -70,6 +74,13 @@ export function EvaluationFrame({
   const periodControls = (
     <PeriodControls selection={selection} today={today} isExpanded={!isWide} />
   );
+  const reportButton = (
+    <ReportButton
+      request={{ machineId, period: selection.period, filter: selection.filter }}
+      variant={isPhone ? "ghost" : "outline"}
+      isDisabled={sums === undefined || sums.totals.capturedCount === 0}
+    />
+  );
 
   return (
     <Screen
@@ -80,6 +91,7 @@ export function EvaluationFrame({
         <>
           {machineSelect}
           {isWide && filters}
+          {!isPhone && reportButton}
         </>
       }
     >
@@ -105,6 +117,7 @@ export function EvaluationFrame({
                 {[selection.filter.shiftName, ...details].filter(Boolean).join(" · ")}
               </Text>
               <OeeInfoButton />
+              {reportButton}
             </Row>
           )}
         </Column>

@@ -55,6 +55,7 @@ export function MachineEvaluation({
 
   return (
     <EvaluationFrame
+      machineId={machine.id}
       selection={selection}
       today={today}
       trendLabel={t("evaluation.view.trend")}

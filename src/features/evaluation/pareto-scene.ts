@@ -40,7 +40,8 @@ interface Column {
   readonly band: Band;
 }
 
-function limitEntries(
+/** Sums the entries beyond `maxCount` into a last one. */
+export function limitEntries(
   entries: readonly ParetoEntry[],
   maxCount: number,
   { t, colors }: DisplayContext,

@@ -128,7 +128,7 @@ function buildTargetKey(plot: Box, targetOeePct: number, display: DisplayContext
 
 /** OEE bars with the target line above good and scrap pieces, on one shared band axis. */
 export function buildTrendScene(
-  { period, buckets }: Evaluation,
+  { period, buckets }: Pick<Evaluation, "period" | "buckets">,
   targetOeePct: number,
   size: Size,
   display: DisplayContext,

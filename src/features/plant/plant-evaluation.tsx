@@ -6,7 +6,6 @@ import { listMachineLosses, type MachineResult, type PlantSums, sumPlant } from 
 import { EvaluationFrame } from "@/features/evaluation/evaluation-frame";
 import { EmptyPeriod, EvaluationSkeleton } from "@/features/evaluation/evaluation-states";
 import { FilterButtons } from "@/features/evaluation/filter-buttons";
-import { formatDayList } from "@/features/evaluation/period-labels";
 import { parseSelection, type RawParams, type Selection } from "@/features/evaluation/selection";
 import { useDisplayContext } from "@/features/evaluation/use-display-context";
 import { useEvaluationState } from "@/features/evaluation/use-evaluation-state";
@@ -19,7 +18,9 @@ import { DayReview } from "./day-review";
 import { LastDayButton } from "./last-day-button";
 import { PlantOverview } from "./plant-overview";
 import { PlantPareto } from "./plant-pareto";
+import { PlantProgress } from "./plant-progress";
 import { evaluateMachines, getPlantDay } from "./plant-results";
+import { listUnreadableMachines } from "./unreadable-machines";
 import { usePlantData } from "./use-plant-data";
 
 interface PlantEvaluationProps {
@@ -43,14 +44,11 @@ export function PlantEvaluation({ params, machineSelect }: PlantEvaluationProps)
     state.shifts,
     results.flatMap(({ rows }) => rows),
   );
-  const omittedNames = results
-    .filter(({ unreadableDays }) => unreadableDays.length > 0)
-    .map(
-      ({ machine, unreadableDays }) => `${machine.name} (${formatDayList(unreadableDays, format)})`,
-    );
+  const omittedNames = listUnreadableMachines(results, format);
 
   return (
     <EvaluationFrame
+      machineId={null}
       selection={selection}
       today={today}
       trendLabel={t("evaluation.view.overview")}
@@ -63,7 +61,12 @@ export function PlantEvaluation({ params, machineSelect }: PlantEvaluationProps)
         </>
       }
     >
-      {query.status === "loading" && <EvaluationSkeleton />}
+      {query.status === "loading" && (
+        <>
+          <PlantProgress machineCount={machines.length} ratio={query.ratio} />
+          <EvaluationSkeleton />
+        </>
+      )}
       {query.status === "failed" && <FailureState failure={query.failure} onRetry={query.retry} />}
       {omittedNames.length > 0 && (
         <Notice tone="warning" message={t("plant.leftOut", { names: omittedNames.join("; ") })} />

@@ -8,8 +8,8 @@ import {
   type MachineResult,
   type PlantSums,
   sumMachineTotals,
+  sumTargetPcs,
 } from "@/domain/plant";
-import { getTargetPcs } from "@/domain/totals";
 import {
   arrangeTiles,
   getGoodPiecesTile,
@@ -59,10 +59,7 @@ export function PlantOverview({
   const oeeTiles = listOeeTiles({ totals, targetOeePct, previous }, display);
   const [, ...factorTiles] = oeeTiles;
   const lostTimeTile = getLostTimeTile(totals, display);
-  const targetPcs = results.reduce(
-    (sum, result) => sum + getTargetPcs(result.totals, result.machine.targetOeePct),
-    0,
-  );
+  const targetPcs = sumTargetPcs(results);
 
   const isFiltered = filter.shiftName !== undefined;
   const shiftResults = isFiltered ? [] : compareShifts(results, shifts);

@@ -8,34 +8,54 @@ import { useAppState, useAppStore } from "@/store/store-hooks";
 import type { QueryState } from "@/store/use-query";
 
 interface Answer {
-  readonly period: Period;
+  readonly periodKey: string;
+  readonly dataVersion: number;
   readonly result: Result<PlantData>;
 }
 
-/** Behaves like `useQuery` for `loadPlantData`, but pauses while the screen is covered. */
-export function usePlantData({ kind, firstDay, lastDay }: Period): QueryState<PlantData> {
+interface Progress {
+  readonly periodKey: string;
+  readonly ratio: number;
+}
+
+type PlantQueryState =
+  | { readonly status: "loading"; readonly ratio: number }
+  | Exclude<QueryState<PlantData>, { readonly status: "loading" }>;
+
+/**
+ * Behaves like `useQuery` for `loadPlantData`, but pauses while the screen is covered. On return it
+ * reads again only if the data has changed.
+ */
+export function usePlantData({ kind, firstDay, lastDay }: Period): PlantQueryState {
   const store = useAppStore();
   const dataVersion = useAppState((state) => state.dataVersion);
   const isFocused = useIsFocused();
   const [answer, setAnswer] = useState<Answer>();
-  const [retryCount, setRetryCount] = useState(0);
+  const [progress, setProgress] = useState<Progress>();
+  const periodKey = `${kind}/${firstDay}`;
+  const result = answer?.periodKey === periodKey ? answer.result : undefined;
+  const isLoading = result === undefined;
+  const isCurrent = !isLoading && answer?.dataVersion === dataVersion;
 
   useEffect(() => {
-    if (!isFocused) return undefined;
+    if (!isFocused || isCurrent) return undefined;
     const controller = new AbortController();
-    const period = { kind, firstDay, lastDay };
-    void loadPlantData(store, period, controller.signal).then((result) => {
-      if (!controller.signal.aborted) setAnswer({ period, result });
-    });
+    const { signal } = controller;
+    // A refresh keeps the figures on screen, so its progress would only cause renders.
+    const onProgress = isLoading ? (ratio: number) => setProgress({ periodKey, ratio }) : undefined;
+    void loadPlantData(store, { kind, firstDay, lastDay }, { signal, onProgress }).then(
+      (loaded) => {
+        if (signal.aborted) return;
+        setAnswer({ periodKey, dataVersion, result: loaded });
+        setProgress(undefined);
+      },
+    );
     return () => controller.abort();
-  }, [store, kind, firstDay, lastDay, dataVersion, isFocused, retryCount]);
+  }, [store, kind, firstDay, lastDay, periodKey, dataVersion, isFocused, isLoading, isCurrent]);
 
-  if (answer?.period.kind !== kind || answer.period.firstDay !== firstDay)
-    return { status: "loading" };
-  if (answer.result.ok) return { status: "ready", value: answer.result.value };
-  return {
-    status: "failed",
-    failure: answer.result.failure,
-    retry: () => setRetryCount((count) => count + 1),
-  };
+  if (result === undefined) {
+    return { status: "loading", ratio: progress?.periodKey === periodKey ? progress.ratio : 0 };
+  }
+  if (result.ok) return { status: "ready", value: result.value };
+  return { status: "failed", failure: result.failure, retry: () => setAnswer(undefined) };
 }

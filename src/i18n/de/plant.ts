@@ -12,6 +12,7 @@ export const plantTexts: Translation<typeof english> = {
   overdueCount: "{{count}} überfällig",
   measuredCount: "{{count}} in Messung",
   leftOut: "Nicht lesbar und deshalb nicht in den Werkszahlen enthalten: {{names}}",
+  progress: "Maschinen werden gelesen: {{loadedCount}} von {{machineCount}}",
   showAll: "Alle {{count}} anzeigen",
   showFewer: "Weniger anzeigen",
   openMachines: "Zu den Maschinen",

@@ -9,6 +9,7 @@ export const plantTexts = {
   overdueCount: "{{count}} overdue",
   measuredCount: "{{count}} being measured",
   leftOut: "Left out of the plant figures because the data cannot be read: {{names}}",
+  progress: "Reading machines: {{loadedCount}} of {{machineCount}}",
   showAll: "Show all {{count}}",
   showFewer: "Show fewer",
   openMachines: "Open machines",

@@ -1,1 +1,44 @@
-export const reportTexts = {} as const;
+export const reportTexts = {
+  button: "Report",
+  title: "OEE report",
+  createdAt: "Created {{date}}, {{time}}",
+  machineCount_one: "{{count}} machine",
+  machineCount_other: "{{count}} machines",
+  runningPeriod: "Period still running",
+  result: "OEE {{oee}} against a target of {{target}}",
+  largestLoss: "Largest loss: {{name}} with {{duration}}, {{share}} of the recorded loss minutes.",
+  changeNote: {
+    day: "Changes (+/−) compare with the day before, in percentage points.",
+    week: "Changes (+/−) compare with the week before, in percentage points.",
+    month: "Changes (+/−) compare with the month before, in percentage points.",
+    year: "Changes (+/−) compare with the year before, in percentage points.",
+  },
+  leftOut: "Left out of these figures because the data cannot be read: {{names}}",
+  method: "OEE = availability × performance × quality, from captured intervals only.",
+  reliabilityNote: "MTTR: mean time to repair. MTBF: mean time between failures.",
+  legend: {
+    onTarget: "At or above the target line",
+    near: "Up to 10 pts below",
+    below: "Further below",
+    scrap: "Scrap (on top)",
+  },
+  breakdowns: {
+    title: "Longest breakdowns",
+    ongoing: "Still stopped",
+    empty: "No breakdowns in this period.",
+  },
+  actions: {
+    title: "Actions and their effect",
+    shownCount: "{{shownCount}} of {{totalCount}} shown",
+    empty: "No actions in this period.",
+    unreadable: "The actions cannot be read and are left out: {{names}}",
+  },
+  columns: { target: "Target", gap: "Gap", lost: "Lost", share: "Share" },
+  failure: {
+    title: "No report was shared",
+    emptyPeriod: "Nothing was captured in this period, so there is nothing to report.",
+    storageFull: "The device is too full for the PDF. Free up some space and try again.",
+    printFailed: "The PDF could not be created. Please try again.",
+    shareFailed: "The PDF was created, but could not be shared. Please try again.",
+  },
+} as const;

@@ -1,0 +1,71 @@
+import { groupBy } from "./collection";
+import type { Bucket, BucketState, Evaluation } from "./evaluation";
+import { HOUR_MS } from "./hour-spans";
+import { sumMachineTotals } from "./plant";
+
+/** A plant bucket takes the first of these states that any of its machines has. */
+const STATE_PRECEDENCE: readonly BucketState[] = [
+  "captured",
+  "unreadable",
+  "due",
+  "open",
+  "plannedOff",
+  "filteredOut",
+];
+
+function sumBuckets(buckets: readonly Bucket[]): Pick<Bucket, "totals" | "dueCount" | "state"> {
+  const states = new Set(buckets.map(({ state }) => state));
+  return {
+    totals: sumMachineTotals(buckets.map(({ totals }) => totals)),
+    dueCount: buckets.reduce((sum, { dueCount }) => sum + dueCount, 0),
+    state: STATE_PRECEDENCE.find((state) => states.has(state)) ?? "noShift",
+  };
+}
+
+/** An interval cannot be divided, so hours that one machine's interval spans form one bucket. */
+function mergeHourBuckets(buckets: readonly Bucket[]): Bucket[] {
+  const spans = buckets
+    .flatMap((bucket) => {
+      if (bucket.range.kind !== "hours") return [];
+      const { startMs, hourCount } = bucket.range;
+      return [{ bucket, startMs, endMs: startMs + hourCount * HOUR_MS }];
+    })
+    .sort((first, second) => first.startMs - second.startMs);
+  const firstMs = Math.min(...spans.map((span) => span.startMs));
+  const lastMs = Math.max(...spans.map((span) => span.endMs));
+
+  const mergedBuckets: Bucket[] = [];
+  let startMs = firstMs;
+  while (startMs < lastMs) {
+    const members: Bucket[] = [];
+    let endMs = startMs + HOUR_MS;
+    for (const span of spans) {
+      if (span.startMs < startMs || span.startMs >= endMs) continue;
+      members.push(span.bucket);
+      endMs = Math.max(endMs, span.endMs);
+    }
+    const hourCount = (endMs - startMs) / HOUR_MS;
+    mergedBuckets.push({
+      ...sumBuckets(members),
+      key: String(startMs),
+      columnIndex: (startMs - firstMs) / HOUR_MS,
+      columnSpan: hourCount,
+      range: { kind: "hours", startMs, hourCount, intervals: [] },
+    });
+    startMs = endMs;
+  }
+  return mergedBuckets;
+}
+
+/** The plant's trend from `evaluations` of one period, each machine capped on its own. */
+export function listPlantBuckets(evaluations: readonly Evaluation[]): Bucket[] {
+  const [first] = evaluations;
+  if (first === undefined) return [];
+  const buckets = evaluations.flatMap((evaluation) => evaluation.buckets);
+  if (first.period.kind === "day") return mergeHourBuckets(buckets);
+  const bucketsByKey = groupBy(buckets, ({ key }) => key);
+  return first.buckets.map((bucket) => ({
+    ...bucket,
+    ...sumBuckets(bucketsByKey.get(bucket.key) ?? []),
+  }));
+}
