@@ -26,7 +26,13 @@ export default defineConfig({
       testMatch: "*.spec.ts",
       use: { screenshot: "only-on-failure" },
     },
-    { name: "screenshots", testDir: "test/screenshots", testMatch: "*.shots.ts" },
+    { name: "seed", testDir: "test/screenshots", testMatch: "seed.setup.ts", timeout: 0 },
+    {
+      name: "screenshots",
+      testDir: "test/screenshots",
+      testMatch: "*.shots.ts",
+      dependencies: ["seed"],
+    },
   ],
   webServer: {
     command: `npm run dev -- --port ${new URL(PREVIEW_URL).port}`,

@@ -5,7 +5,7 @@ import { createDeviceServices } from "@/platform/device/device-services";
 import { openStorage } from "@/platform/device/storage";
 
 import type { DevEnvironment } from "./prepare-scenario";
-import { DEFAULT_SCENARIO_NAME, isScenarioName, SCENARIOS } from "./scenarios";
+import { DEFAULT_SCENARIO_NAME, getScenario, isScenarioName, SCENARIOS } from "./scenarios";
 import { StandInPhotoViewer } from "./stand-ins/photo-viewer";
 
 const SETTINGS_DATABASE_NAME = "dev-settings";
@@ -29,7 +29,7 @@ export async function openDeviceEnvironment(): Promise<DevEnvironment> {
   );
 
   const services = createDeviceServices({
-    documentDirectoryName: `${scenarioName}-files`,
+    documentDirectoryName: `${getScenario(scenarioName).seedName}-files`,
     PhotoViewer: StandInPhotoViewer,
   });
   return { scenarioName, services };

@@ -4,29 +4,52 @@ import { seedDemoPlant } from "./demo/seed-demo-plant";
 import { seedDamagedPlant, seedExtremeMachine, seedLargestPlant } from "./demo/seed-edge-cases";
 import { seedPlantWithPin, seedUnreadablePin } from "./demo/seed-pin";
 import { seedNewerVersion, seedUnreadableMachines } from "./demo/seed-start-failures";
-import { denyPhotoAccess, rejectWrites, suspendExports, suspendReads } from "./stand-ins/faults";
+import {
+  crashRendering,
+  denyPhotoAccess,
+  rejectHistoryReads,
+  rejectWrites,
+  suspendExports,
+  suspendHistoryReads,
+  suspendReads,
+} from "./stand-ins/faults";
 
-export interface Scenario {
-  /** Runs once per installation, with working services. */
-  readonly seed?: (services: Services) => Promise<void>;
-  /** Runs at every start, after `seed`, and returns the services that the app receives. */
+/** Each seed has its own databases and runs once per installation, with working services. */
+export const SEEDS = {
+  demo: seedDemoPlant,
+  empty: async () => undefined,
+  extremes: seedExtremeMachine,
+  "fifty-machines": seedLargestPlant,
+  damaged: seedDamagedPlant,
+  pin: seedPlantWithPin,
+  "damaged-pin": seedUnreadablePin,
+  "unreadable-machines": seedUnreadableMachines,
+  "newer-version": seedNewerVersion,
+} satisfies Record<string, (services: Services) => Promise<void>>;
+
+interface Scenario {
+  readonly seedName: keyof typeof SEEDS;
+  /** Runs at every start, after the seed, and returns the services that the app receives. */
   readonly overrideServices?: (services: Services) => Services;
 }
 
 export const SCENARIOS = {
-  demo: { seed: seedDemoPlant },
-  empty: {},
-  "denied-photos": { seed: seedDemoPlant, overrideServices: denyPhotoAccess },
-  "full-storage": { seed: seedDemoPlant, overrideServices: rejectWrites },
-  extremes: { seed: seedExtremeMachine },
-  "fifty-machines": { seed: seedLargestPlant },
-  damaged: { seed: seedDamagedPlant },
-  pin: { seed: seedPlantWithPin },
-  "damaged-pin": { seed: seedUnreadablePin },
-  "slow-export": { seed: seedDemoPlant, overrideServices: suspendExports },
-  "unreadable-machines": { seed: seedUnreadableMachines },
-  "newer-version": { seed: seedNewerVersion },
-  "slow-storage": { overrideServices: suspendReads },
+  demo: { seedName: "demo" },
+  empty: { seedName: "empty" },
+  extremes: { seedName: "extremes" },
+  "fifty-machines": { seedName: "fifty-machines" },
+  damaged: { seedName: "damaged" },
+  pin: { seedName: "pin" },
+  "damaged-pin": { seedName: "damaged-pin" },
+  "unreadable-machines": { seedName: "unreadable-machines" },
+  "newer-version": { seedName: "newer-version" },
+  "denied-photos": { seedName: "demo", overrideServices: denyPhotoAccess },
+  "full-storage": { seedName: "demo", overrideServices: rejectWrites },
+  "slow-export": { seedName: "demo", overrideServices: suspendExports },
+  "slow-reads": { seedName: "demo", overrideServices: suspendHistoryReads },
+  "failed-reads": { seedName: "demo", overrideServices: rejectHistoryReads },
+  "slow-storage": { seedName: "empty", overrideServices: suspendReads },
+  crash: { seedName: "empty", overrideServices: crashRendering },
 } satisfies Record<string, Scenario>;
 
 export type ScenarioName = keyof typeof SCENARIOS;
@@ -35,4 +58,8 @@ export const DEFAULT_SCENARIO_NAME: ScenarioName = "demo";
 
 export function isScenarioName(name: string): name is ScenarioName {
   return Object.hasOwn(SCENARIOS, name);
+}
+
+export function getScenario(name: ScenarioName): Scenario {
+  return SCENARIOS[name];
 }

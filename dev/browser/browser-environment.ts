@@ -1,10 +1,18 @@
 import { openStorage } from "@/platform/device/storage";
-import type { Clock, Crypto, Device } from "@/platform/services";
+import type { Clock, Crypto, Device, Services } from "@/platform/services";
+import type { KeyValueStorage } from "@/storage/key-value-storage";
 
 import { version } from "../../package.json";
 import type { DevEnvironment } from "../prepare-scenario";
-import { DEFAULT_SCENARIO_NAME, isScenarioName, type ScenarioName, SCENARIOS } from "../scenarios";
+import {
+  DEFAULT_SCENARIO_NAME,
+  getScenario,
+  isScenarioName,
+  type ScenarioName,
+  SCENARIOS,
+} from "../scenarios";
 import { StandInPhotoViewer } from "../stand-ins/photo-viewer";
+import { createVolatileStorage } from "../stand-ins/volatile-storage";
 import { BrowserDateTimePicker } from "./date-time-picker";
 import { browserFileExchange } from "./file-exchange";
 import { openBrowserFileStorage } from "./file-storage";
@@ -37,6 +45,17 @@ function createClock(query: URLSearchParams): Clock {
   return { getNowMs: () => Date.now() + offsetMs };
 }
 
+/** With the parameter `volatile`, changes stay in memory and the next page load discards them. */
+function createStorageOpener(query: URLSearchParams): Services["openStorage"] {
+  if (!query.has("volatile")) return openStorage;
+  const storagesByName = new Map<string, KeyValueStorage>();
+  return (name) => {
+    const storage = storagesByName.get(name) ?? createVolatileStorage(openStorage(name));
+    storagesByName.set(name, storage);
+    return storage;
+  };
+}
+
 const browserCrypto: Crypto = {
   createId: () => crypto.randomUUID(),
   async hashSha256(text) {
@@ -58,13 +77,15 @@ const browserDevice: Device = {
 export async function openBrowserEnvironment(): Promise<DevEnvironment> {
   const query = new URLSearchParams(location.search);
   const scenarioName = resolveScenarioName(query);
-  const documentFiles = await openBrowserFileStorage(`${scenarioName}-document-files`);
-  const cacheFiles = await openBrowserFileStorage(`${scenarioName}-cache-files`);
+  const { seedName } = getScenario(scenarioName);
+  const openDatabase = createStorageOpener(query);
+  const documentFiles = await openBrowserFileStorage(openDatabase(`${seedName}-document-files`));
+  const cacheFiles = await openBrowserFileStorage(openDatabase(`${seedName}-cache-files`));
 
   return {
     scenarioName,
     services: {
-      openStorage,
+      openStorage: openDatabase,
       documentFiles,
       cacheFiles,
       clock: createClock(query),

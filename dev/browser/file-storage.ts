@@ -1,7 +1,7 @@
 import { strFromU8, strToU8 } from "fflate";
 
-import { openStorage } from "@/platform/device/storage";
 import type { FileStorage } from "@/storage/file-storage";
+import type { KeyValueStorage } from "@/storage/key-value-storage";
 
 import { createMapFileStorage } from "../stand-ins/map-file-storage";
 
@@ -20,9 +20,8 @@ function createObjectUri(path: string, bytes: Uint8Array): string {
   return `${URL.createObjectURL(blob)}#${encodeURIComponent(fileName)}`;
 }
 
-/** Holds every file in memory, because `getUri` is synchronous, and writes through to IndexedDB. */
-export async function openBrowserFileStorage(databaseName: string): Promise<FileStorage> {
-  const database = openStorage(databaseName);
+/** Holds every file in memory, because `getUri` is synchronous, and writes through to `database`. */
+export async function openBrowserFileStorage(database: KeyValueStorage): Promise<FileStorage> {
   const contents = new Map<string, Uint8Array>();
   const urisByPath = new Map<string, string>();
 

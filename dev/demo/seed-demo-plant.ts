@@ -1,7 +1,8 @@
-import { addDays, getIsoWeekday, toLocalDay } from "@/domain/time";
+import { addDays, DAY_MS, getIsoWeekday, toInstant, toLocalDay } from "@/domain/time";
 import type { AppStore, StoreServices } from "@/store/app-store";
 import { addClosure } from "@/store/closure-commands";
 import { addExtraShift } from "@/store/extra-shift-commands";
+import { updateSettings } from "@/store/settings-commands";
 
 import { listLossChanges, seedActions } from "./demo-actions";
 import { seedBreakdownPictures, seedOngoingBreakdown } from "./demo-breakdowns";
@@ -125,4 +126,5 @@ export async function seedDemoPlant(services: StoreServices): Promise<void> {
   await seedBreakdownPictures(store, nowMs);
   await seedOngoingBreakdown(store, "mill-3", nowMs);
   await seedActions(store, nowMs);
+  assertSuccess(await updateSettings(store, { lastBackupAt: toInstant(nowMs - 2 * DAY_MS) }));
 }

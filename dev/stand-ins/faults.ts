@@ -1,3 +1,5 @@
+import { parseKey } from "@/domain/storage-keys";
+import { addDays, toLocalDay } from "@/domain/time";
 import type { Services } from "@/platform/services";
 import type { FileStorage, FileWriter } from "@/storage/file-storage";
 
@@ -41,6 +43,48 @@ export function suspendReads(services: Services): Services {
       getAllKeys: createPendingPromise,
     }),
   };
+}
+
+/** Start-up reads the setup and the last days. Screens and background work read the other keys. */
+function isHistoryKey(key: string, today: string): boolean {
+  const { kind, period } = parseKey(key);
+  if (kind === "day" && period !== undefined) return period < addDays(today, -2);
+  return kind === "actions" || period !== undefined;
+}
+
+function overrideHistoryReads(services: Services, readHistory: () => Promise<never>): Services {
+  return {
+    ...services,
+    openStorage(name) {
+      const storage = services.openStorage(name);
+      const today = toLocalDay(services.clock.getNowMs());
+      return {
+        ...storage,
+        getMany: (keys) =>
+          keys.some((key) => isHistoryKey(key, today)) ? readHistory() : storage.getMany(keys),
+      };
+    },
+  };
+}
+
+/** The app starts. Its first read of actions then blocks the queue, so every query stays pending. */
+export function suspendHistoryReads(services: Services): Services {
+  return overrideHistoryReads(services, createPendingPromise);
+}
+
+/** The app starts, and every query that needs actions, summaries or an older day fails. */
+export function rejectHistoryReads(services: Services): Services {
+  return overrideHistoryReads(services, () =>
+    Promise.reject(new Error("disk I/O error (code 10 SQLITE_IOERR)")),
+  );
+}
+
+/** An effect of the root layout throws, which shows the crash screen. */
+export function crashRendering(services: Services): Services {
+  function setKeepAwake(): never {
+    throw new Error('Exception from the scenario "crash"');
+  }
+  return { ...services, device: { ...services.device, setKeepAwake } };
 }
 
 /** A cache file stops at `SUSPEND_AFTER_BYTES`, so that an export stays in progress. */

@@ -1,10 +1,10 @@
 import { rm } from "node:fs/promises";
 import path from "node:path";
 
-import { expect, type Page, test } from "@playwright/test";
+import { test as baseTest, expect, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import { getTranslator } from "@/i18n/translator";
+import { getTranslator, type Language } from "@/i18n/translator";
 
 import {
   collectConsoleProblems,
@@ -16,6 +16,7 @@ import { copySeededProfile, launchProfile } from "./seeded-profile";
 import { ALL_VARIANTS, BASIC_VARIANTS, type Variant } from "./variants";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
+const LOCALES: Record<Language, string> = { en: "en-GB", de: "de-DE" };
 
 export interface ShotContext {
   readonly page: Page;
@@ -24,49 +25,75 @@ export interface ShotContext {
   readonly isPhone: boolean;
 }
 
-export interface Shot extends OpenAppOptions {
+export interface Shot extends Pick<OpenAppOptions, "url" | "scenario" | "now"> {
   /** The file is screenshots/<name>.<variant>.png. */
   readonly name: string;
   /** "full" is taken in every variant, "other" on one phone and one tablet. */
   readonly state: "full" | "other";
   readonly steps?: (context: ShotContext) => Promise<void>;
+  /** Console errors and warnings that match this pattern do not fail the shot. */
+  readonly expectedProblem?: RegExp;
 }
 
-async function takeShot(shot: Shot, variant: Variant, profileDirectory: string): Promise<void> {
-  const { viewport, colorScheme, language } = variant;
-  const isPhone = viewport.width < 600;
-  const context = await launchProfile(profileDirectory, language, {
-    viewport,
-    colorScheme,
-    deviceScaleFactor: isPhone ? 2 : 1,
-  });
-  const problems = collectConsoleProblems(context);
-  const page = await context.newPage();
+interface PreviewTab {
+  readonly page: Page;
+  readonly problems: string[];
+  applyVariant(variant: Variant): Promise<void>;
+}
+
+/** A worker takes all of its shots in one tab, in which V8 keeps the compiled bundle. */
+const test = baseTest.extend<object, { tab: PreviewTab }>({
+  tab: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, provide) => {
+      const profileDirectory = await copySeededProfile();
+      const context = await launchProfile(profileDirectory);
+      const page = await context.newPage();
+      const session = await context.newCDPSession(page);
+      const userAgent = await page.evaluate(() => navigator.userAgent);
+
+      async function applyVariant({ viewport, colorScheme, language }: Variant): Promise<void> {
+        await page.setViewportSize(viewport);
+        await page.emulateMedia({ colorScheme });
+        await page.mouse.move(0, 0);
+        await session.send("Emulation.setUserAgentOverride", {
+          userAgent,
+          acceptLanguage: LOCALES[language],
+        });
+      }
+
+      await provide({ page, problems: collectConsoleProblems(context), applyVariant });
+      await context.close();
+      await rm(profileDirectory, { recursive: true, force: true });
+    },
+    { scope: "worker" },
+  ],
+});
+
+async function takeShot(tab: PreviewTab, shot: Shot, variant: Variant): Promise<void> {
+  const { page, problems } = tab;
+  const isPhone = variant.viewport.width < 600;
+  await tab.applyVariant(variant);
+  problems.length = 0;
 
   try {
-    await openApp(page, shot);
-    await shot.steps?.({ page, t: getTranslator(language), isPhone });
+    await openApp(page, { ...shot, isVolatile: true });
+    await shot.steps?.({ page, t: getTranslator(variant.language), isPhone });
   } finally {
     // The screenshot of a failed shot shows where its steps stopped.
     await waitForStableContent(page);
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${shot.name}.${variant.name}.png`),
+      scale: isPhone ? "device" : "css",
     });
-    await context.close();
-    expect.soft(problems, "console errors and warnings").toEqual([]);
+    const unexpectedProblems = problems.filter((problem) => !shot.expectedProblem?.test(problem));
+    expect.soft(unexpectedProblems, "console errors and warnings").toEqual([]);
   }
 }
 
 /** Declares one test per variant, titled "<name> @<variant>" for use with `--grep`. */
 export function defineShot(shot: Shot): void {
   for (const variant of shot.state === "full" ? ALL_VARIANTS : BASIC_VARIANTS) {
-    test(`${shot.name} @${variant.name}`, async () => {
-      const profileDirectory = await copySeededProfile(shot.scenario ?? "demo", variant.language);
-      try {
-        await takeShot(shot, variant, profileDirectory);
-      } finally {
-        await rm(profileDirectory, { recursive: true, force: true });
-      }
-    });
+    test(`${shot.name} @${variant.name}`, ({ tab }) => takeShot(tab, shot, variant));
   }
 }

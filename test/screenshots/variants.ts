@@ -22,6 +22,7 @@ export const ALL_VARIANTS: readonly Variant[] = [
   ...BASIC_VARIANTS,
   { ...PHONE, name: "small-phone", viewport: { width: 360, height: 740 } },
   { ...TABLET, name: "portrait-tablet", viewport: { width: 800, height: 1280 } },
+  { ...TABLET, name: "small-tablet", viewport: { width: 1024, height: 600 } },
   { ...PHONE, name: "dark-phone", colorScheme: "dark" },
   { ...TABLET, name: "dark-tablet", colorScheme: "dark" },
   { ...PHONE, name: "german-phone", language: "de" },

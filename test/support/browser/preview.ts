@@ -10,6 +10,9 @@ export interface OpenAppOptions {
   readonly scenario?: ScenarioName;
   /** The ISO 8601 time at which the app's clock starts. */
   readonly now?: string;
+  /** Keeps changes in memory, so that the seeded databases stay as they are. */
+  readonly isVolatile?: boolean;
+  readonly timeoutMs?: number;
 }
 
 /** Answers Metro's sockets locally, so that a saved source file cannot reload the page. */
@@ -31,10 +34,11 @@ export function collectConsoleProblems(context: BrowserContext): string[] {
 export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
   const { url = "/", scenario = "demo", now = DEFAULT_NOW } = options;
   const query = new URLSearchParams({ scenario, now });
+  if (options.isVolatile) query.set("volatile", "true");
   await page.goto(`${url}${url.includes("?") ? "&" : "?"}${query.toString()}`);
 
   const outcome = page.getByTestId(/^scenario-(ready|failed)$/);
-  await outcome.waitFor({ timeout: STARTUP_TIMEOUT_MS });
+  await outcome.waitFor({ timeout: options.timeoutMs ?? STARTUP_TIMEOUT_MS });
   expect(await page.getByTestId("scenario-failed").allTextContents()).toEqual([]);
 }
 
