@@ -128,7 +128,7 @@ export function EvaluationFrame({
 }
 
 const styles = StyleSheet.create({
-  // The info button's touch area provides the spacing around this row.
-  details: { marginTop: -spacing.sm, marginBottom: -spacing.lg },
+  // The buttons' touch areas provide part of the spacing around this row.
+  details: { marginTop: -spacing.xs, marginBottom: -spacing.md },
   detailText: { flex: 1 },
 });

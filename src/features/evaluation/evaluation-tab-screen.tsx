@@ -66,7 +66,7 @@ function NoMachinesScreen(): ReactElement {
         <Button
           variant="filled"
           icon={Add01Icon}
-          label={t("evaluation.noMachines.action")}
+          label={t("common.addMachine")}
           onPress={() => router.push("/machines/new")}
         />
       </EmptyState>

@@ -31,7 +31,7 @@ export function FilterButtons({
   const productOptions = products.map(({ id, name, active }) => ({
     value: id,
     label: name,
-    description: active ? undefined : t("evaluation.inactive"),
+    description: active ? undefined : t("common.inactive"),
   }));
   return (
     <>
@@ -45,7 +45,7 @@ export function FilterButtons({
       )}
       {products.length > 0 && (
         <SelectButton
-          label={t("evaluation.product")}
+          label={t("common.product")}
           options={[{ value: NO_FILTER, label: t("evaluation.allProducts") }, ...productOptions]}
           value={productId}
           onChange={(id) => updateSelection({ productId: id || undefined })}

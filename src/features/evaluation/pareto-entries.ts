@@ -25,7 +25,7 @@ export function listParetoEntries(
     const reason = reasons.find(({ id }) => id === reasonId);
     return {
       key: reasonId,
-      name: reason?.name ?? t("evaluation.pareto.unknownReason"),
+      name: reason?.name ?? t("common.unknownReason"),
       color: reason?.colour ?? colors.neutral.fill,
       minutes,
       cumulativeRatio,

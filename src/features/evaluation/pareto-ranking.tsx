@@ -98,7 +98,7 @@ function RankingRow({ entry, rank, onSelect }: RankingRowProps): ReactElement {
         </Text>
         {breakdownCount > 0 && (
           <Text variant="caption" tone="secondary">
-            {t("evaluation.breakdownCount", { count: breakdownCount })}
+            {t("common.breakdownCount", { count: breakdownCount })}
           </Text>
         )}
       </Column>

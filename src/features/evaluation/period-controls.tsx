@@ -48,7 +48,7 @@ export function PeriodControls({
   return (
     <Row gap="sm" isWrapping style={styles.controls}>
       <SegmentedControl
-        label={t("evaluation.period")}
+        label={t("common.period")}
         options={PERIOD_KINDS.map((value) => ({
           value,
           label: t(`evaluation.periodKind.${value}`),

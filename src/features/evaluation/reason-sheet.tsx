@@ -61,7 +61,7 @@ export function ReasonSheet({
       }),
     },
     {
-      label: t("evaluation.breakdowns"),
+      label: t("common.breakdowns"),
       value: format.formatInteger(entry.breakdownCount),
       caption:
         meanMin === null
@@ -87,7 +87,7 @@ export function ReasonSheet({
           size="large"
           isExpanded
           icon={Add01Icon}
-          label={t("evaluation.reason.createAction")}
+          label={t("common.createAction")}
           onPress={() => openRoute({ pathname: "/actions/new", params: { machineId, reasonId } })}
         />
       }
@@ -147,7 +147,7 @@ function ReasonActions({ machineId, reasonId, onOpen }: ReasonActionsProps): Rea
   if (actions.length === 0)
     return <Notice tone="neutral" message={t("evaluation.reason.noActions")} />;
   return (
-    <Card title={t("evaluation.reason.actions")} isFlush>
+    <Card title={t("common.actions")} isFlush>
       {actions.map((action, index) => (
         <ActionRow
           key={action.id}

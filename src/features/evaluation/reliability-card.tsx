@@ -21,7 +21,7 @@ export function ReliabilityCard({
   const formatMean = (minutes: number | null): string =>
     minutes === null ? NO_VALUE : format.formatDuration(minutes);
   const figures = [
-    { label: t("evaluation.breakdowns"), value: format.formatInteger(breakdownCount) },
+    { label: t("common.breakdowns"), value: format.formatInteger(breakdownCount) },
     { label: t("evaluation.reliability.mttr"), value: formatMean(mttrMin) },
     { label: t("evaluation.reliability.mtbf"), value: formatMean(mtbfMin) },
   ];

@@ -28,7 +28,7 @@ export function TrendLegend({ states, hasPieces = false }: TrendLegendProps): Re
     items.push({ label: t("common.scrap"), color: colors.scrap });
   }
   if (states.some((state) => ["noShift", "plannedOff", "filteredOut"].includes(state))) {
-    items.push({ label: t("evaluation.trend.noProduction"), color: colors.neutral.fill });
+    items.push({ label: t("common.noProduction"), color: colors.neutral.fill });
   }
   const hatchedStates = (["due", "unreadable"] as const).filter((state) => states.includes(state));
   return (

@@ -41,7 +41,7 @@ export function DayReview({ selection, machineLosses }: DayReviewProps): ReactEl
       start={
         <>
           <ReviewCard
-            title={t("plant.largestLosses")}
+            title={t("dashboard.losses.title")}
             emptyText={t("plant.noLosses")}
             items={machineLosses.slice(0, LARGEST_LOSS_COUNT)}
             collapsedCount={LARGEST_LOSS_COUNT}
@@ -75,7 +75,7 @@ function BreakdownsCard({ day }: { readonly day: string }): ReactElement {
   });
   return (
     <ReviewCard
-      title={t("evaluation.breakdowns")}
+      title={t("common.breakdowns")}
       emptyText={t("plant.noBreakdowns")}
       items={
         log &&

@@ -21,7 +21,7 @@ export function MachineLossRow({
   const { t, format } = useDisplayContext();
   const { machine, reason, minutes, breakdownCount } = loss;
   const breakdownText =
-    breakdownCount > 0 ? t("evaluation.breakdownCount", { count: breakdownCount }) : undefined;
+    breakdownCount > 0 ? t("common.breakdownCount", { count: breakdownCount }) : undefined;
   return (
     <ListRow
       title={isReasonHidden ? machine.name : reason.name}

@@ -26,8 +26,8 @@ const COMPACT_TREND_SIZE = { width: 900, height: 212 };
 /** Narrow enough for numbered bars, which the ranking beside them names in full. */
 const PARETO_SIZE = { width: 420, height: 196 };
 
-function renderSwatch(background: string): Markup {
-  return markup`<i class="swatch" style="background:${background}"></i>`;
+function renderSwatch(background: string, isOutlined = false): Markup {
+  return markup`<i class="swatch ${isOutlined && "outlined"}" style="background:${background}"></i>`;
 }
 
 function getHatchGradient({ fill, background }: StatusColors): string {
@@ -37,22 +37,23 @@ function getHatchGradient({ fill, background }: StatusColors): string {
 /** The labels give positions, so that they hold on a black-and-white print. */
 function renderTrendLegend(buckets: readonly Bucket[], { t, colors }: DisplayContext): Markup {
   const states = new Set(buckets.map(({ state }) => state));
-  const items: { label: string; background: string }[] = [
+  const items: { label: string; background: string; isOutlined?: boolean }[] = [
     { label: t("report.legend.onTarget"), background: colors.success.fill },
     { label: t("report.legend.near"), background: colors.warning.fill },
-    { label: t("report.legend.below"), background: colors.danger.fill },
+    { label: t("report.legend.below"), background: colors.danger.fill, isOutlined: true },
     { label: t("common.goodPieces"), background: colors.info.fill },
     { label: t("report.legend.scrap"), background: colors.scrap },
   ];
   if (states.has("noShift") || states.has("plannedOff") || states.has("filteredOut")) {
-    items.push({ label: t("evaluation.trend.noProduction"), background: colors.neutral.fill });
+    items.push({ label: t("common.noProduction"), background: colors.neutral.fill });
   }
   for (const state of ["due", "unreadable"] as const) {
     const background = getHatchGradient(state === "due" ? colors.warning : colors.danger);
     if (states.has(state)) items.push({ label: t(`evaluation.state.${state}`), background });
   }
   const entries = items.map(
-    ({ label, background }) => markup`<span>${renderSwatch(background)}${label}</span>`,
+    ({ label, background, isOutlined }) =>
+      markup`<span>${renderSwatch(background, isOutlined)}${label}</span>`,
   );
   return markup`<p class="legend">${entries}</p>`;
 }

@@ -83,11 +83,12 @@ export function renderMachineRanking({ period, results }: Report, display: Displ
   );
 }
 
-/** Empty with a shift filter, as on the screen. */
+/** Empty with a shift filter or a single shift, which leave nothing to compare. */
 export function renderShiftComparison(report: Report, display: DisplayContext): Content {
   if (report.filter.shiftName !== undefined) return undefined;
   const { t } = display;
   const shifts = compareShifts(report.results, report.state.shifts);
+  if (shifts.length < 2) return undefined;
   const maxLostMin = getMaxLostMin(shifts);
   const columns = [
     ...listColumns(t("common.shift"), display),

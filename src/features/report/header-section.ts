@@ -54,7 +54,7 @@ export function renderHeader(report: Report, display: DisplayContext): Markup {
   const productName = getProductName(report);
   const filterText = joinTexts([
     filter.shiftName && `${t("common.shift")}: ${filter.shiftName}`,
-    productName && `${t("evaluation.product")}: ${productName}`,
+    productName && `${t("common.product")}: ${productName}`,
   ]);
   const titleClassName = subjectName.length > MAX_LARGE_TITLE_LENGTH ? "long" : "";
   return markup`<header class="row">

@@ -26,7 +26,7 @@ const MAX_PLANT_ACTION_COUNT = 30;
 function describeReliability(report: Report, { t, format }: DisplayContext): string {
   const reliability = calculateReliability(report.totals, report.state.lossReasons);
   const { breakdownCount, mttrMin, mtbfMin } = reliability;
-  const countText = t("evaluation.breakdownCount", { count: breakdownCount });
+  const countText = t("common.breakdownCount", { count: breakdownCount });
   if (isPlantReport(report)) return countText;
   return joinTexts([
     countText,

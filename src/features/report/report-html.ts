@@ -32,10 +32,7 @@ export function renderReport(report: Report, display: DisplayContext): string {
   ]);
   const omissions = renderOmissions(report, display);
   const hasNotices = omissions.length > 0 || hasFilter(report.filter);
-  const comparisons = isPlantReport(report) && [
-    renderShiftComparison(report, display),
-    renderMachineRanking(report, display),
-  ];
+  const isPlant = isPlantReport(report);
   return markup`<!DOCTYPE html>
     <html lang="${format.language}">
       <head><meta charset="utf-8"><title>${title}</title>${renderStyles(colors)}</head>
@@ -49,8 +46,9 @@ export function renderReport(report: Report, display: DisplayContext): string {
           ${renderTimeSplit(report, display)}
           ${renderBreakdowns(report, display)}
         </div>
-        <div class="flowing">${renderActions(report, display)}</div>
-        ${comparisons}
+        ${isPlant && renderShiftComparison(report, display)}
+        ${renderActions(report, display)}
+        ${isPlant && renderMachineRanking(report, display)}
         ${renderFooter(report, display)}
       </body>
     </html>`.source;

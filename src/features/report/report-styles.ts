@@ -52,7 +52,8 @@ export function renderStyles(colors: Colors): Markup {
     .result { padding: 7px 10px; border-bottom: ${border}; }
     .result .medium { font-size: 13px; line-height: 18px; }
     .notice { padding: 3px 10px; border: 1px solid; border-radius: 6px; overflow-wrap: anywhere; }
-    .card { border: ${border}; border-radius: 8px; break-inside: avoid; }
+    .card { border: ${border}; border-radius: 8px; break-inside: avoid;
+      -webkit-box-decoration-break: clone; box-decoration-break: clone; }
     .card-header { padding: 5px 10px; border-bottom: 1px solid ${colors.border}; }
     .card-body { padding: 3px 10px; }
     .tiles { display: flex; }
@@ -63,6 +64,9 @@ export function renderStyles(colors: Colors): Markup {
     .badge { flex: none; padding: 0 4px; border-radius: 3px; font-size: 9px; font-weight: 500; }
     ${toneRules.join("\n")}
     .chart { display: block; width: 100%; overflow: visible; }
+    /* Red and green print as the same grey, so a red bar has an outline. */
+    .chart rect[fill="${colors.danger.fill}"] { stroke: ${colors.textPrimary}; stroke-width: 1.5; }
+    .swatch.outlined { border: 1px solid ${colors.textPrimary}; }
     .legend { padding: 2px 0; color: ${colors.textSecondary}; }
     .legend span { display: inline-block; margin-right: 10px; }
     .swatch { display: inline-block; width: 8px; height: 8px; margin-right: 4px; border-radius: 2px; }
@@ -79,8 +83,6 @@ export function renderStyles(colors: Colors): Markup {
     td:first-child, th:first-child { padding-left: 0; }
     tr + tr td, thead + tbody td { border-top: 1px solid ${colors.border}; }
     .halves td, .comparison td, .comparison th { padding-top: 2px; padding-bottom: 2px; }
-    .flowing .card { break-inside: auto; -webkit-box-decoration-break: clone;
-      box-decoration-break: clone; }
     .card-header { break-after: avoid; }
     footer { break-before: avoid; break-inside: avoid; }
   </style>`;

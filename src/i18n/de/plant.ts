@@ -29,7 +29,6 @@ export const plantTexts: Translation<typeof english> = {
   paretoHint: "Balken antippen, um die Maschinen dahinter zu sehen",
   lastDay: "Letzter Produktionstag",
   noLastDay: "In den letzten 31 Tagen wurde kein Produktionstag abgeschlossen.",
-  largestLosses: "Größte Verluste",
   noLosses: "An diesem Tag wurden keine Verluste erfasst.",
   noBreakdowns: "Keine Störungen an diesem Tag.",
   overdueActions: "Überfällige Maßnahmen",

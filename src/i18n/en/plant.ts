@@ -26,7 +26,6 @@ export const plantTexts = {
   paretoHint: "Tap a bar to see the machines behind it",
   lastDay: "Last production day",
   noLastDay: "No production day has finished in the last 31 days.",
-  largestLosses: "Largest losses",
   noLosses: "No losses were recorded on this day.",
   noBreakdowns: "No breakdowns on this day.",
   overdueActions: "Overdue actions",

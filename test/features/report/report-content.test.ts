@@ -56,6 +56,13 @@ describe("figures", () => {
     expect(await getReportText(testStore, { machineId: "lathe" })).toContain("OEE 75.0% against");
   });
 
+  test("a machine is rated against its unrounded target", async () => {
+    const testStore = await startStoreWithMachine({ targetOeePct: 72.5 });
+    await captureInterval(testStore.store, `${TODAY} 06:00`, { goodPcs: 90 });
+
+    expect(await getReportText(testStore)).toContain("2.5 pts above target");
+  });
+
   test("the report states its coverage", async () => {
     expect(await getReportText(await startPlant())).toContain("1 of 5 intervals captured");
   });
