@@ -6,7 +6,7 @@ const FAIL_ON_CONSOLE = "<rootDir>/test/support/jest/fail-on-console.ts";
 const CROSS_PLATFORM_TESTS = "<rootDir>/test/{acceptance,platform}/**/*.test.{ts,tsx}";
 
 /** Packages that are published as ES modules only and contain neither JSX nor Flow. */
-const ESM_PACKAGES = "effect|d3-[a-z-]+|internmap|@hugeicons/core-free-icons";
+const ESM_PACKAGES = "effect|@hugeicons/core-free-icons";
 
 const sharedConfig = {
   roots: ["<rootDir>/src", "<rootDir>/test"],
