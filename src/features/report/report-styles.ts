@@ -1,9 +1,5 @@
 import { type Colors, darkColors, lightColors, type StatusTone } from "@/theme/colors";
 
-// The print view can load neither the app's fonts nor the network. This is Inter 400 and 500 (SIL
-// Open Font License 1.1) in Base64, made from the files of @expo-google-fonts/inter with:
-// pyftsubset --unicodes=20-17F,2013-2026,20AC,2212 --layout-features=kern,tnum --no-hinting --flavor=woff2
-import interSubset from "./inter-subset.json";
 import type { Markup } from "./markup";
 
 const TONES: readonly StatusTone[] = ["neutral", "success", "warning", "danger", "info"];
@@ -15,10 +11,8 @@ export const printColors: Colors = {
   scrap: darkColors.scrap,
 };
 
-function buildFontFace(weight: number, base64: string): string {
-  return `@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap;
-    src: url(data:font/woff2;base64,${base64}) format("woff2"); }`;
-}
+// The print view cannot load the app's fonts. These are the system fonts of iOS and Android.
+const FONT_FAMILIES = "-apple-system, Roboto, Helvetica, Arial, sans-serif";
 
 /** A4 less its margins is 186 × 273 mm, or 703 × 1031 px. */
 export function renderStyles(colors: Colors): Markup {
@@ -27,12 +21,10 @@ export function renderStyles(colors: Colors): Markup {
     (tone) => `.${tone} { color: ${colors[tone].text}; background: ${colors[tone].background}; }`,
   );
   const source = `<style>
-    ${buildFontFace(400, interSubset.regular)}
-    ${buildFontFace(500, interSubset.medium)}
     @page { size: A4; margin: 12mm; }
     * { box-sizing: border-box; margin: 0; padding: 0; min-width: 0; }
     body { width: 185mm; margin: 0 auto; color: ${colors.textPrimary};
-      font: 10px/13px Inter, system-ui, sans-serif; -webkit-text-size-adjust: none;
+      font: 10px/13px ${FONT_FAMILIES}; -webkit-text-size-adjust: none;
       -webkit-print-color-adjust: exact; print-color-adjust: exact; }
     body > * + * { margin-top: 8px; }
     h1, h2, th, .medium { font-weight: 500; }
