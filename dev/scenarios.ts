@@ -7,6 +7,7 @@ import { seedNewerVersion, seedUnreadableMachines } from "./demo/seed-start-fail
 import {
   crashRendering,
   denyPhotoAccess,
+  hidePhotoFiles,
   rejectHistoryReads,
   rejectWrites,
   suspendExports,
@@ -44,6 +45,7 @@ export const SCENARIOS = {
   "unreadable-machines": { seedName: "unreadable-machines" },
   "newer-version": { seedName: "newer-version" },
   "denied-photos": { seedName: "demo", overrideServices: denyPhotoAccess },
+  "missing-photos": { seedName: "demo", overrideServices: hidePhotoFiles },
   "full-storage": { seedName: "demo", overrideServices: rejectWrites },
   "slow-export": { seedName: "demo", overrideServices: suspendExports },
   "slow-reads": { seedName: "demo", overrideServices: suspendHistoryReads },

@@ -102,3 +102,8 @@ export function suspendExports(services: Services): Services {
   }
   return { ...services, cacheFiles: { ...services.cacheFiles, openWriter } };
 }
+
+/** Every stored photo resolves to a URI without image data. */
+export function hidePhotoFiles(services: Services): Services {
+  return { ...services, documentFiles: { ...services.documentFiles, getUri: () => "data:," } };
+}

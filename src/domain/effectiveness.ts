@@ -10,6 +10,9 @@ export const WINDOW_MS = WINDOW_DAY_COUNT * DAY_MS;
 export const MIN_CAPTURED_HOURS = 8;
 export const REQUIRED_REDUCTION_RATIO = 0.2;
 const ROUNDING_TOLERANCE = 1e-9;
+// A shortfall up to this rounds to the required reduction in whole percent.
+const NEAR_MISS_RATIO = 0.005 + ROUNDING_TOLERANCE;
+const SMALLEST_SHOWN_SHORTFALL = 0.001;
 
 /** One reason's loss minutes and the planned minutes, both over the same captured intervals. */
 export const WindowTotals = Schema.Struct({ lossMin: Minutes, plannedMin: Minutes });
@@ -47,6 +50,24 @@ export function calculateEffectiveness({
   const changeRatio = resultRate / baselineRate - 1;
   const isReduced = changeRatio <= -REQUIRED_REDUCTION_RATIO + ROUNDING_TOLERANCE;
   return { changeRatio, status: isReduced ? "verified" : "ineffective" };
+}
+
+/**
+ * The decimals and value with which to show `changeRatio`. A drop just short of the required
+ * reduction gets one decimal and is at most −19.9%, so that it never reads as −20%.
+ */
+export function getShownChange(changeRatio: number | null): {
+  readonly ratio: number | null;
+  readonly fractionDigits: 0 | 1;
+} {
+  if (changeRatio === null) return { ratio: null, fractionDigits: 0 };
+  const shortfall = changeRatio + REQUIRED_REDUCTION_RATIO;
+  const isNearMiss = shortfall > ROUNDING_TOLERANCE && shortfall < NEAR_MISS_RATIO;
+  if (!isNearMiss) return { ratio: changeRatio, fractionDigits: 0 };
+  return {
+    ratio: Math.max(changeRatio, SMALLEST_SHOWN_SHORTFALL - REQUIRED_REDUCTION_RATIO),
+    fractionDigits: 1,
+  };
 }
 
 /** Totals per 24 hours, in ascending order, for the window on each side of `doneAt`. */

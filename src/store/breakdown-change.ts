@@ -76,6 +76,28 @@ async function readTouchedRecords(
   return records;
 }
 
+/**
+ * Checks whether the minutes of `draft` fit into its intervals. Stepper minutes of the same reason
+ * count as the same stop, so the failure holds for either answer to that question.
+ */
+export async function validateBreakdownMinutes(
+  context: StoreContext,
+  draft: Pick<Breakdown, "id" | "machineId" | "reasonId" | "category" | "start" | "durationMin">,
+): Promise<Failure | null> {
+  const { repository, nowMs } = context;
+  const breakdown: Breakdown = {
+    ...draft,
+    productionDay: await readProductionDay(repository, draft.machineId, toEpochMs(draft.start)),
+    comment: "",
+    photoUris: [],
+    createdAt: draft.start,
+    updatedAt: draft.start,
+  };
+  const records = await readTouchedRecords(context, draft.machineId, [breakdown]);
+  const allocation = allocateBreakdown({ records, breakdown, isSameStop: true, nowMs });
+  return allocation.ok ? null : allocation.failure;
+}
+
 /** Works out what saving `draft` changes. It stages nothing. */
 export async function planBreakdownChange(
   context: StoreContext,

@@ -7,7 +7,7 @@ import { readBreakdownLog } from "@/storage/month-values";
 
 import type { StoreContext } from "./app-store";
 import { type BreakdownAllocation, readBreakdownAllocation } from "./breakdown-allocation-reads";
-import { validateBreakdownSpan } from "./breakdown-change";
+import { validateBreakdownMinutes, validateBreakdownSpan } from "./breakdown-change";
 import { readBreakdownDraft } from "./breakdown-draft";
 import { readBreakdown } from "./breakdown-reads";
 import { readMachine } from "./machine-reads";
@@ -49,12 +49,23 @@ export async function readBreakdownFormSource(
   return { stored, draft: isOwnDraft ? draft : undefined, frequentReasonIds };
 }
 
-export type BreakdownSpan = Pick<Breakdown, "id" | "machineId" | "start" | "durationMin">;
+export interface BreakdownSpan extends Pick<
+  Breakdown,
+  "id" | "machineId" | "start" | "durationMin"
+> {
+  /** `null` until a reason is chosen. */
+  readonly reasonId: string | null;
+}
 
 export type BreakdownPreview =
   | { readonly status: "incomplete" }
   | { readonly status: "refused"; readonly failure: Failure }
-  | { readonly status: "allocated"; readonly allocation: BreakdownAllocation };
+  | {
+      readonly status: "allocated";
+      readonly allocation: BreakdownAllocation;
+      /** Names the first interval whose planned minutes would be exceeded. It needs a reason. */
+      readonly limitFailure: Failure | null;
+    };
 
 /** What saving `span` would allocate. `span` is `null` while the form has no valid duration. */
 export async function readBreakdownPreview(
@@ -66,5 +77,13 @@ export async function readBreakdownPreview(
   // With `isNew` false, a form that has just been saved does not overlap its own breakdown.
   const failure = await validateBreakdownSpan(context, machine, span, false);
   if (failure !== null) return { status: "refused", failure };
-  return { status: "allocated", allocation: await readBreakdownAllocation(context, span) };
+
+  const allocation = await readBreakdownAllocation(context, span);
+  const reason = (await context.repository.lossReasons.read()).find(
+    ({ id }) => id === span.reasonId,
+  );
+  if (reason === undefined) return { status: "allocated", allocation, limitFailure: null };
+  const draft = { ...span, reasonId: reason.id, category: reason.category };
+  const limitFailure = await validateBreakdownMinutes(context, draft);
+  return { status: "allocated", allocation, limitFailure };
 }

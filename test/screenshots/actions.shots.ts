@@ -30,7 +30,7 @@ defineShot({
     await pressButton(context, t("actions.newAction"));
     await fillField(context, t("actions.form.title"), LONG_TEXT);
     await fillField(context, t("actions.form.owner"), LONG_TEXT);
-    await page.getByRole("combobox", { name: t("actions.form.reason") }).selectOption({ index: 1 });
+    await page.getByRole("combobox", { name: t("common.lossReason") }).selectOption({ index: 1 });
     await pressButton(context, t("common.save"));
   },
 });
@@ -128,4 +128,31 @@ defineShot({
     await fillField(context, context.t("actions.form.progress"), "120");
     await pressButton(context, context.t("common.save"));
   },
+});
+
+defineShot({ name: "actions-loading", state: "other", url: "/actions", scenario: "slow-reads" });
+defineShot({
+  name: "actions-read-error",
+  state: "other",
+  url: "/actions",
+  scenario: "failed-reads",
+});
+defineShot({ name: "action-loading", state: "other", url: VERIFIED_URL, scenario: "slow-reads" });
+defineShot({
+  name: "action-read-error",
+  state: "other",
+  url: VERIFIED_URL,
+  scenario: "failed-reads",
+});
+defineShot({
+  name: "action-new-loading",
+  state: "other",
+  url: "/actions/new?machineId=press-2&reasonId=press-2-jam",
+  scenario: "slow-reads",
+});
+defineShot({
+  name: "action-new-read-error",
+  state: "other",
+  url: "/actions/new?machineId=press-2&reasonId=press-2-jam",
+  scenario: "failed-reads",
 });

@@ -2,6 +2,7 @@ import { confirmDateTime } from "../support/browser/preview";
 import { defineShot, type ShotContext } from "./define-shot";
 
 const NEW_URL = "/machines/packing-line/breakdowns/new";
+const ONGOING_URL = "/machines/mill-3/breakdowns/ongoing-breakdown";
 const COMMENT =
   "Cartons jam at the sealer. Cleared it twice, then found a bent guide. The spare is ordered.";
 
@@ -22,6 +23,12 @@ async function fillFormWithPhotos(context: ShotContext): Promise<void> {
   await fillForm(context, "14:30", "90");
   await pressButton(context, context.t("breakdowns.photos.add"));
   await pressButton(context, context.t("breakdowns.photos.library"));
+}
+
+/** The demo's 06:00 interval of "press-2" is captured, with minutes for minor stops. */
+async function fillCapturedHour(context: ShotContext, reasonId: string): Promise<void> {
+  await fillForm(context, "06:00", "60");
+  await context.page.getByRole("combobox").selectOption(reasonId);
 }
 
 async function saveAndOpenDetail(context: ShotContext): Promise<void> {
@@ -87,7 +94,64 @@ defineShot({
   url: "/machines/extreme/breakdowns/new",
   scenario: "extremes",
 });
+defineShot({
+  name: "breakdown-form-limit",
+  state: "other",
+  url: "/machines/press-2/breakdowns/new",
+  async steps(context) {
+    await fillCapturedHour(context, "press-2-maintenance");
+    await context.page.getByRole("alert").scrollIntoViewIfNeeded();
+  },
+});
+defineShot({
+  name: "breakdown-same-stop-dialog",
+  state: "other",
+  url: "/machines/press-2/breakdowns/new",
+  async steps(context) {
+    await fillCapturedHour(context, "press-2-minor-stops");
+    await pressButton(context, context.t("common.save"));
+    await context.page.getByText(context.t("breakdowns.sameStop.title")).waitFor();
+  },
+});
+defineShot({ name: "breakdown-form-edit", state: "other", url: `${ONGOING_URL}/edit` });
+defineShot({
+  name: "breakdown-form-loading",
+  state: "other",
+  url: NEW_URL,
+  scenario: "slow-reads",
+});
+defineShot({
+  name: "breakdown-form-read-error",
+  state: "other",
+  url: NEW_URL,
+  scenario: "failed-reads",
+});
 
+defineShot({
+  name: "breakdown-log-loading",
+  state: "other",
+  url: "/breakdowns",
+  scenario: "slow-reads",
+});
+defineShot({
+  name: "breakdown-log-read-error",
+  state: "other",
+  url: "/breakdowns",
+  scenario: "failed-reads",
+});
+defineShot({
+  name: "breakdown-log-empty",
+  state: "other",
+  url: "/machines/new",
+  scenario: "empty",
+  async steps(context) {
+    const { page, t } = context;
+    await page.getByRole("textbox", { name: t("setup.name") }).fill("Press 1");
+    await page.getByRole("textbox", { name: t("setup.cycle.label.secondsPerPiece") }).fill("30");
+    await pressButton(context, t("common.save"));
+    await page.getByRole("tab", { name: t("shell.tabs.breakdowns") }).click();
+  },
+});
 defineShot({ name: "breakdown-log", state: "full", url: "/breakdowns" });
 defineShot({ name: "breakdown-log-ongoing", state: "other", url: "/machines/mill-3/breakdowns" });
 defineShot({
@@ -155,4 +219,23 @@ defineShot({
   name: "breakdown-not-found",
   state: "other",
   url: "/machines/press-1/breakdowns/missing",
+});
+defineShot({ name: "breakdown-detail-ongoing", state: "other", url: ONGOING_URL });
+defineShot({
+  name: "breakdown-detail-missing-photo",
+  state: "other",
+  url: ONGOING_URL,
+  scenario: "missing-photos",
+});
+defineShot({
+  name: "breakdown-detail-loading",
+  state: "other",
+  url: ONGOING_URL,
+  scenario: "slow-reads",
+});
+defineShot({
+  name: "breakdown-detail-read-error",
+  state: "other",
+  url: ONGOING_URL,
+  scenario: "failed-reads",
 });

@@ -7,7 +7,7 @@ const EXTREME_URL = "/machines/extreme/evaluation";
 function pressBar(index: number): (context: ShotContext) => Promise<void> {
   return ({ page }) =>
     page
-      .getByRole("group", { name: /pieces per|Stück pro|by reason|nach Grund/ })
+      .getByRole("group", { name: /pieces per|Stückzahl pro|by reason|nach Grund/ })
       .getByRole("button")
       .nth(index)
       .click();
@@ -65,3 +65,21 @@ defineShot({
   scenario: "extremes",
 });
 defineShot({ name: "evaluation-damaged", state: "other", url: PRESS_URL, scenario: "damaged" });
+defineShot({
+  name: "evaluation-loading",
+  state: "other",
+  url: LAST_WEEK_URL,
+  scenario: "slow-reads",
+});
+defineShot({
+  name: "evaluation-read-error",
+  state: "other",
+  url: LAST_WEEK_URL,
+  scenario: "failed-reads",
+});
+defineShot({ name: "evaluation-not-found", state: "other", url: "/machines/missing/evaluation" });
+defineShot({
+  name: "pareto-empty",
+  state: "other",
+  url: `${PRESS_URL}?day=2020-01-01&view=pareto`,
+});

@@ -31,7 +31,7 @@ defineShot({
   url: "/evaluation",
   steps: async ({ page, t }) => {
     await page.getByRole("button", { name: t("plant.lastDay") }).click();
-    await page.getByText(t("plant.largestLosses")).waitFor();
+    await page.getByText(t("dashboard.losses.title")).waitFor();
   },
 });
 defineShot({ name: "plant-pareto", state: "other", url: `${LAST_WEEK_URL}&view=pareto` });
@@ -56,3 +56,10 @@ defineShot({
   steps: ({ page, t }) => page.getByText(t("plant.ranking")).waitFor(),
 });
 defineShot({ name: "plant-damaged", state: "other", url: "/evaluation", scenario: "damaged" });
+defineShot({ name: "plant-loading", state: "other", url: LAST_WEEK_URL, scenario: "slow-reads" });
+defineShot({
+  name: "plant-read-error",
+  state: "other",
+  url: LAST_WEEK_URL,
+  scenario: "failed-reads",
+});

@@ -33,7 +33,7 @@ defineShot({
     await page.getByLabel(t("setup.cycle.label.secondsPerPiece")).fill("28");
     await page.getByRole("button", { name: t("common.save") }).click();
     await page.getByRole("radio", { name: t("products.correction.fromDate") }).click();
-    await page.getByRole("button", { name: t("products.correction.firstDay") }).click();
+    await page.getByRole("button", { name: t("common.firstDay") }).click();
     await confirmDateTime(page, "2026-12-01");
     await page.getByText(t("products.correction.oeeAfter")).waitFor();
   },

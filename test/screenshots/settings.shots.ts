@@ -119,3 +119,22 @@ defineShot({
     await context.page.getByText(context.t("export.unreadable", { count: 1 })).waitFor();
   },
 });
+defineShot({
+  name: "export-loading",
+  state: "other",
+  url: EXPORT_ROUTE.url,
+  scenario: "slow-reads",
+});
+defineShot({
+  name: "export-read-error",
+  state: "other",
+  url: EXPORT_ROUTE.url,
+  scenario: "failed-reads",
+});
+defineShot({ name: "settings-loading", state: "other", url: "/settings", scenario: "slow-reads" });
+defineShot({
+  name: "settings-read-error",
+  state: "other",
+  url: "/settings",
+  scenario: "failed-reads",
+});

@@ -4,6 +4,7 @@ import { type Action, getMeasurementDay } from "@/domain/action";
 import {
   calculateEffectiveness,
   getLossPerHour,
+  getShownChange,
   hasEnoughData,
   WINDOW_DAY_COUNT,
   type WindowTotals,
@@ -41,6 +42,12 @@ export function formatLossRate(totals: WindowTotals, { t, format }: TextContext)
   return t("actions.effect.rate", { value: format.formatDecimal(lossPerHour, fractionDigits) });
 }
 
+/** "−33%", or "−19.6%" for a drop just short of the required reduction. */
+export function formatChange(changeRatio: number | null, format: Format): string {
+  const { ratio, fractionDigits } = getShownChange(changeRatio);
+  return format.formatSignedPercent(ratio, fractionDigits);
+}
+
 /** "−33% (6.0 min/h before, 4.0 min/h after)", or the cause of a missing percentage. */
 export function describeComparison(comparison: Comparison, context: TextContext): string {
   const { t, format } = context;
@@ -51,7 +58,7 @@ export function describeComparison(comparison: Comparison, context: TextContext)
   const before = formatLossRate(comparison.baselineTotals, context);
   const after = formatLossRate(comparison.resultTotals, context);
   if (outcome === "newLosses") return t("actions.effect.rates", { before, after });
-  const change = format.formatSignedPercent(calculateEffectiveness(comparison).changeRatio);
+  const change = formatChange(calculateEffectiveness(comparison).changeRatio, format);
   return t("actions.effect.change", { change, before, after });
 }
 

@@ -57,7 +57,7 @@ export function DetailsCard({ form }: { readonly form: ActionForm }): ReactEleme
       )}
       <Row gap="lg" align="flex-start" isWrapping>
         <SelectField
-          label={t("actions.form.reason")}
+          label={t("common.lossReason")}
           options={reasonOptions}
           value={values.reasonId}
           onChange={(reasonId) => changeValues({ reasonId })}

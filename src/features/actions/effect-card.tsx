@@ -18,6 +18,7 @@ import { Skeleton, SkeletonGroup } from "@/ui/skeleton";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 
+import { formatChange } from "./action-effect";
 import { buildEffectChartScene, EFFECT_CHART_HEIGHT } from "./effect-chart-scene";
 import { getEffectDisplay } from "./effect-display";
 import { RateFigure } from "./rate-figure";
@@ -70,7 +71,7 @@ export function EffectCard({ action, onReopen }: EffectCardProps): ReactElement 
       <Row gap="lg" isWrapping>
         <Column accessible style={styles.change}>
           <Text variant="figure" tone={action.status === "done" ? "primary" : badge.tone}>
-            {format.formatSignedPercent(display.changeRatio)}
+            {formatChange(display.changeRatio, format)}
           </Text>
           <Text variant="small" tone="secondary">
             {t(isProvisional ? "actions.effect.provisionalUnit" : "actions.effect.unit", {

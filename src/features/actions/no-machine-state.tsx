@@ -12,14 +12,14 @@ export function NoMachineState(): ReactElement {
   return (
     <EmptyState
       icon={Factory01Icon}
-      title={t("actions.list.noMachineTitle")}
+      title={t("common.noMachines")}
       message={t("actions.list.noMachineMessage")}
     >
       <Button
         variant="filled"
         size="large"
         icon={Add01Icon}
-        label={t("actions.list.addMachine")}
+        label={t("common.addMachine")}
         onPress={() => router.push("/machines/new")}
       />
     </EmptyState>

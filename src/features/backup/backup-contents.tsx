@@ -21,10 +21,10 @@ export function BackupContents({ backup, trailing }: BackupContentsProps): React
   const { createdAt, firstDay, lastDay } = manifest;
   const hasDays = firstDay !== undefined && lastDay !== undefined;
   const counts = [
-    { label: t("backup.contents.intervals"), count: manifest.capturedIntervalCount },
-    { label: t("backup.contents.breakdowns"), count: manifest.breakdownCount },
+    { label: t("common.intervals"), count: manifest.capturedIntervalCount },
+    { label: t("common.breakdowns"), count: manifest.breakdownCount },
     { label: t("backup.contents.photos"), count: manifest.photoCount },
-    { label: t("backup.contents.actions"), count: manifest.actionCount },
+    { label: t("common.actions"), count: manifest.actionCount },
   ];
   return (
     <>
@@ -41,7 +41,7 @@ export function BackupContents({ backup, trailing }: BackupContentsProps): React
           hasDivider
         />
         <ListRow
-          title={t("backup.contents.period")}
+          title={t("common.period")}
           subtitle={hasDays ? formatDateRange(firstDay, lastDay) : NO_VALUE}
           hasDivider
         />

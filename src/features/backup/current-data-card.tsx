@@ -39,7 +39,7 @@ export function CurrentDataCard(): ReactElement {
       <Column gap="xs">
         <Text variant="title">
           {startFailure === undefined
-            ? t("backup.current.machines", { count: machineCount })
+            ? t("common.machineCount", { count: machineCount })
             : t("backup.current.damaged")}
         </Text>
         {canBackUp && <Text tone="secondary">{lastBackupText}</Text>}

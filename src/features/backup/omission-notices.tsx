@@ -22,7 +22,7 @@ function NamesNotice({ title, names, note }: NamesNoticeProps): ReactElement | n
   if (names.length === 0) return null;
   const isCollapsed = !isExpanded && names.length > COLLAPSED_NAME_COUNT;
   const shownNames = isCollapsed ? [...names.slice(0, COLLAPSED_NAME_COUNT), "…"] : names;
-  const showAll = { label: t("backup.contents.showAll"), onPress: () => setIsExpanded(true) };
+  const showAll = { label: t("common.showAll"), onPress: () => setIsExpanded(true) };
   return (
     <Notice
       tone="warning"

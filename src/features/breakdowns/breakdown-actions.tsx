@@ -64,7 +64,7 @@ export function BreakdownActions({
       {failure !== undefined && <BreakdownFailureNotice machineId={machineId} failure={failure} />}
       <Row gap="sm" isWrapping>
         <Button
-          label={t("breakdowns.detail.createAction")}
+          label={t("common.createAction")}
           icon={Task01Icon}
           isExpanded
           onPress={() => router.push({ pathname: "/actions/new", params: { machineId, reasonId } })}

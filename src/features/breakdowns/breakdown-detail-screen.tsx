@@ -10,7 +10,7 @@ import type { BreakdownReference } from "./breakdown-hrefs";
 export function BreakdownDetailScreen(reference: BreakdownReference): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t("breakdowns.breakdown")} leading="back" isNarrow>
+    <Screen title={t("common.breakdown")} leading="back" isNarrow>
       <BreakdownDetail reference={reference} onDeleted={navigateBack} />
     </Screen>
   );

@@ -42,6 +42,7 @@ export function BreakdownEditor(props: BreakdownEditorProps): ReactElement {
     useBreakdownForm(machine.id, source, onSaved);
   const preview = useLatestValue(useQuery(readBreakdownPreview, getSpan(values), nowMs));
   const spanFailure = preview?.status === "refused" ? preview.failure : undefined;
+  const limitFailure = preview?.status === "allocated" ? preview.limitFailure : null;
 
   function describeRequiredField(field: string, requiredText: string): string | undefined {
     const failure = fieldFailures.find((candidate) => candidate.field === field);
@@ -64,7 +65,11 @@ export function BreakdownEditor(props: BreakdownEditorProps): ReactElement {
         error={describeRequiredField("reasonId", t("breakdowns.form.reasonRequired"))}
         onChange={(reasonId) => changeValues({ reasonId })}
       />
-      <PreviewCard preview={preview} />
+      <PreviewCard
+        machineId={machine.id}
+        preview={preview}
+        limitFailure={limitFailure?.code === saveFailure?.code ? null : limitFailure}
+      />
     </>
   );
   const reportCards = (
@@ -80,7 +85,7 @@ export function BreakdownEditor(props: BreakdownEditorProps): ReactElement {
 
   return (
     <Screen
-      title={t(values.isNew ? "breakdowns.breakdown" : "breakdowns.form.editTitle")}
+      title={t(values.isNew ? "common.breakdown" : "breakdowns.form.editTitle")}
       subtitle={`${machine.name} · ${formatDay(getStartMs(values))}`}
       leading="close"
       body={hasTwoPanes ? "fixed" : "list"}

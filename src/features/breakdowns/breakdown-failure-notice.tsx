@@ -14,6 +14,7 @@ interface BreakdownFailureNoticeProps {
   readonly machineId: string;
   readonly failure: Failure;
   readonly title?: string;
+  readonly isFlush?: boolean;
 }
 
 /** Describes `failure` and links to the interval or breakdown that it names. */
@@ -21,6 +22,7 @@ export function BreakdownFailureNotice({
   machineId,
   failure,
   title,
+  isFlush,
 }: BreakdownFailureNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimeRange } = useFormat();
@@ -44,6 +46,12 @@ export function BreakdownFailureNotice({
   }
 
   return (
-    <Notice tone="danger" title={title} message={describeFailure(failure)} action={getAction()} />
+    <Notice
+      tone="danger"
+      title={title}
+      message={describeFailure(failure)}
+      action={getAction()}
+      isFlush={isFlush}
+    />
   );
 }

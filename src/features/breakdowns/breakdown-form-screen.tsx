@@ -56,7 +56,7 @@ export function BreakdownFormScreen(props: BreakdownFormScreenProps): ReactEleme
     );
   }
   return (
-    <Screen title={t("breakdowns.breakdown")} subtitle={machine.name} leading="close">
+    <Screen title={t("common.breakdown")} subtitle={machine.name} leading="close">
       {query.status === "failed" && <FailureState failure={query.failure} onRetry={query.retry} />}
       {query.status === "loading" && (
         <SkeletonGroup>
@@ -70,7 +70,7 @@ export function BreakdownFormScreen(props: BreakdownFormScreenProps): ReactEleme
           message={t("failures.machineArchived")}
         >
           <Button
-            label={t("breakdowns.form.openArchive")}
+            label={t("common.openArchive")}
             variant="filled"
             onPress={() => router.push("/archive")}
           />
@@ -83,7 +83,7 @@ export function BreakdownFormScreen(props: BreakdownFormScreenProps): ReactEleme
           message={t("breakdowns.form.noReasonMessage", { machineName: machine.name })}
         >
           <Button
-            label={t("breakdowns.form.openSetup")}
+            label={t("common.openSetup")}
             variant="filled"
             onPress={() =>
               router.push({ pathname: "/machines/[machineId]/setup", params: { machineId } })

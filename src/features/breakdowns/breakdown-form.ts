@@ -63,8 +63,14 @@ export function getStartMs(values: BreakdownFormValues): number {
 export function getSpan(values: BreakdownFormValues): BreakdownSpan | null {
   const duration = parseDuration(values);
   if (!duration.ok) return null;
-  const { id, machineId } = values;
-  return { id, machineId, start: toInstant(getStartMs(values)), durationMin: duration.value };
+  const { id, machineId, reasonId } = values;
+  return {
+    id,
+    machineId,
+    reasonId,
+    start: toInstant(getStartMs(values)),
+    durationMin: duration.value,
+  };
 }
 
 export function parseBreakdownForm(values: BreakdownFormValues): Result<BreakdownInput, Failure[]> {

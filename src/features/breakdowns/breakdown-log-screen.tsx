@@ -29,14 +29,14 @@ export function BreakdownLogScreen(params: LogParams): ReactElement {
   if (machineId !== null && machine === undefined) return <NotFoundScreen />;
   if (machines.length === 0) {
     return (
-      <Screen title={t("breakdowns.log.title")}>
+      <Screen title={t("common.breakdowns")}>
         <EmptyState
           icon={Factory01Icon}
-          title={t("breakdowns.log.noMachineTitle")}
+          title={t("common.noMachines")}
           message={t("breakdowns.log.noMachineMessage")}
         >
           <Button
-            label={t("breakdowns.log.addMachine")}
+            label={t("common.addMachine")}
             variant="filled"
             onPress={() => router.push("/machines/new")}
           />
@@ -51,7 +51,7 @@ export function BreakdownLogScreen(params: LogParams): ReactElement {
   const newButton = canAdd && <NewBreakdownButton machineId={machineId} />;
   return (
     <Screen
-      title={t("breakdowns.log.title")}
+      title={t("common.breakdowns")}
       subtitle={machine?.name}
       leading={machine === undefined ? undefined : "back"}
       body={isPhone ? "list" : "fixed"}

@@ -119,7 +119,7 @@ function EmptyLog({ onClearFilter }: Pick<LogContentProps, "onClearFilter">): Re
       title={t("breakdowns.log.noMatchTitle")}
       message={t("breakdowns.log.noMatchMessage")}
     >
-      <Button label={t("breakdowns.log.clearFilters")} onPress={onClearFilter} />
+      <Button label={t("common.showAll")} onPress={onClearFilter} />
     </EmptyState>
   );
 }

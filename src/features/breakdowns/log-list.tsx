@@ -36,7 +36,7 @@ export function LogList(props: LogListProps): ReactElement {
       return (
         <SectionHeader
           title={formatLogDay(format, item.day, today)}
-          subtitle={t("breakdowns.log.count", { count: item.count })}
+          subtitle={t("common.breakdownCount", { count: item.count })}
           hasDivider={index > 0}
         />
       );

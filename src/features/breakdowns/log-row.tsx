@@ -45,7 +45,7 @@ export function LogRow(props: LogRowProps): ReactElement {
 
   const facts = [formatSpan(), hasMachineName && machine?.name, authorInitials].filter(Boolean);
   const duration =
-    durationMin === null ? t("breakdowns.stillStopped") : format.formatDuration(durationMin);
+    durationMin === null ? t("common.stillStopped") : format.formatDuration(durationMin);
   const photoCount =
     photoUris.length > 0 && t("breakdowns.log.photoCount", { count: photoUris.length });
 

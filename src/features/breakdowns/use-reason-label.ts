@@ -8,5 +8,5 @@ export function useReasonLabel(reasonId: string): Pick<LossReason, "name" | "col
   const { t } = useTranslation();
   const { colors } = useTheme();
   const reason = useAppState((state) => state.lossReasons.find(({ id }) => id === reasonId));
-  return reason ?? { name: t("breakdowns.unknownReason"), colour: colors.neutral.fill };
+  return reason ?? { name: t("common.unknownReason"), colour: colors.neutral.fill };
 }

@@ -83,7 +83,7 @@ export function WhenCard({
         <TextField
           label={t("breakdowns.form.duration")}
           value={values.isOngoing ? "" : values.durationText}
-          placeholder={values.isOngoing ? t("breakdowns.stillStopped") : undefined}
+          placeholder={values.isOngoing ? t("common.stillStopped") : undefined}
           suffix={values.isOngoing ? undefined : t("breakdowns.form.minuteUnit")}
           inputMode="numeric"
           maxLength={MAX_DURATION_DIGIT_COUNT}
@@ -102,7 +102,7 @@ export function WhenCard({
           />
         ))}
         <Chip
-          label={t("breakdowns.stillStopped")}
+          label={t("common.stillStopped")}
           isSelected={values.isOngoing}
           onPress={() => onChange({ isOngoing: !values.isOngoing })}
         />

@@ -158,12 +158,12 @@ function EmptyCalendarScreen(): ReactElement {
     <Screen title={t("calendar.title")} leading="back">
       <EmptyState
         icon={Calendar03Icon}
-        title={t("calendar.noMachinesTitle")}
+        title={t("common.noMachines")}
         message={t("calendar.noMachinesMessage")}
       >
         <Button
           variant="filled"
-          label={t("machines.add")}
+          label={t("common.addMachine")}
           onPress={() => router.push("/machines/new")}
         />
       </EmptyState>

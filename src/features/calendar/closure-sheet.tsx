@@ -88,14 +88,14 @@ export function ClosureSheet({
     >
       <Row gap="lg" align="flex-start" isWrapping>
         <DateField
-          label={t("calendar.closure.firstDay")}
+          label={t("common.firstDay")}
           value={draft.firstDay}
           onChange={changeFirstDay}
           error={describeField(visibleFailures, "firstDay")}
           style={PAIRED_FIELD_STYLE}
         />
         <DateField
-          label={t("calendar.closure.lastDay")}
+          label={t("common.lastDay")}
           value={draft.lastDay}
           onChange={(lastDay) => updateDraft({ lastDay })}
           error={describeField(visibleFailures, "lastDay")}

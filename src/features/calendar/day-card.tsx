@@ -37,7 +37,7 @@ export function DayCard({ scope, day }: DayCardProps): ReactElement {
         const badge = getShiftBadge(shift, t);
         const details = [formatShiftTimes(shift)];
         if (scope.machines.length > 1) {
-          details.push(t("calendar.machineCount", { count: shift.machineCount }));
+          details.push(t("common.machineCount", { count: shift.machineCount }));
         }
         return (
           <ListRow

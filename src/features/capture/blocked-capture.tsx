@@ -29,7 +29,7 @@ export function BlockedCapture({ blocker, machine }: BlockedCaptureProps): React
       <EmptyState icon={Settings01Icon} title={t("capture.blocked.setupTitle")} message={message}>
         <Button
           variant="filled"
-          label={t("capture.blocked.openSetup")}
+          label={t("common.openSetup")}
           onPress={() =>
             router.navigate({ pathname: "/machines/[machineId]/setup", params: { machineId } })
           }
@@ -42,7 +42,7 @@ export function BlockedCapture({ blocker, machine }: BlockedCaptureProps): React
       <EmptyState
         icon={Wrench01Icon}
         tone="danger"
-        title={t("capture.blocked.stoppedTitle")}
+        title={t("common.stillStopped")}
         message={message}
       >
         <Button

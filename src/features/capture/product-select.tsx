@@ -47,7 +47,7 @@ export function ProductSelect(props: ProductSelectProps): ReactElement | null {
 
   return (
     <SelectButton
-      label={t("capture.product.label")}
+      label={t("common.product")}
       variant={variant}
       options={options}
       value={selectedId}

@@ -37,7 +37,7 @@ export const ReasonRow = memo(function ReasonRow(props: ReasonRowProps): ReactEl
   if (breakdownMin > 0) {
     details.push(t("capture.losses.fromBreakdown", { minutes: formatMinutes(breakdownMin) }));
   }
-  if (!reason.active) details.push(t("capture.losses.inactive"));
+  if (!reason.active) details.push(t("common.inactive"));
 
   function setStepperMin(minutes: number): void {
     dispatch({ type: "setStepperMin", reasonId, minutes });

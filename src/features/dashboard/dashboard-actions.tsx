@@ -35,7 +35,7 @@ export function DashboardActions({ machineId, shift }: DashboardActionsProps): R
   function getCaptureLabel(): string {
     if (target === undefined) return t("dashboard.capture");
     const { interval, dueCount } = target;
-    if (dueCount !== undefined) return t("dashboard.captureDue", { dueCount });
+    if (dueCount !== undefined) return t("machines.captureDue", { dueCount });
     return t("dashboard.captureInterval", { interval: getIntervalLabel(interval, format, t).text });
   }
 
@@ -43,7 +43,7 @@ export function DashboardActions({ machineId, shift }: DashboardActionsProps): R
     <>
       {width >= MIN_FULL_HEADER_WIDTH && <AnalysisButtons machineId={machineId} isInHeader />}
       <Button
-        label={t("dashboard.breakdown")}
+        label={t("common.breakdown")}
         icon={Wrench01Icon}
         size="large"
         style={isPhone && styles.half}
@@ -80,13 +80,13 @@ export function AnalysisButtons({ machineId, isInHeader }: AnalysisButtonsProps)
     <>
       <Button
         {...sharedProps}
-        label={t("dashboard.evaluation")}
+        label={t("evaluation.title")}
         icon={ChartColumnIcon}
         onPress={() => router.navigate(getEvaluationHref(machineId))}
       />
       <Button
         {...sharedProps}
-        label={t("dashboard.actions")}
+        label={t("common.actions")}
         icon={Task01Icon}
         onPress={() =>
           router.navigate({ pathname: "/machines/[machineId]/actions", params: { machineId } })

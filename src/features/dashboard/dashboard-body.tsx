@@ -138,7 +138,7 @@ function NoIntervalsState({ machine }: { readonly machine: Machine }): ReactElem
       title={t("dashboard.empty.noShiftTitle")}
       message={t("dashboard.empty.noShiftMessage")}
     >
-      <Button label={t("capture.blocked.openSetup")} onPress={() => openSetup(machine.id)} />
+      <Button label={t("common.openSetup")} onPress={() => openSetup(machine.id)} />
     </EmptyState>
   );
 }

@@ -43,7 +43,7 @@ export function DashboardNotices({ machine, dashboard }: DashboardNoticesProps):
           title={t("dashboard.archived.title")}
           message={t("dashboard.archived.message")}
           action={{
-            label: t("dashboard.archived.action"),
+            label: t("common.openArchive"),
             onPress: () => router.navigate("/archive"),
           }}
         />
@@ -53,7 +53,7 @@ export function DashboardNotices({ machine, dashboard }: DashboardNoticesProps):
         <Notice
           tone="warning"
           message={t("failures.setupIncomplete")}
-          action={{ label: t("capture.blocked.openSetup"), onPress: () => openSetup(id) }}
+          action={{ label: t("common.openSetup"), onPress: () => openSetup(id) }}
         />
       )}
       <FilledIntervalsNotice machineId={id} />

@@ -42,7 +42,7 @@ function useSubtitle(machine: Machine): string {
     ({ id, active }) => active && id === machine.currentProductId,
   );
   const seconds = formatNumber((product ?? machine).idealCycleSec, 3);
-  const cycle = t("dashboard.cycle", { seconds });
+  const cycle = t("setup.cycle.perPiece", { seconds });
   return product === undefined ? cycle : `${product.name} · ${cycle}`;
 }
 
@@ -98,7 +98,7 @@ function MachineDashboard({ machine, selection }: MachineDashboardProps): ReactE
       trailing={
         <IconButton
           icon={Settings01Icon}
-          label={t("dashboard.setup")}
+          label={t("setup.editTitle")}
           onPress={() => openSetup(machine.id)}
         />
       }

@@ -23,7 +23,7 @@ export function HandoverBreakdown({ breakdown, onPress }: HandoverBreakdownProps
   const { formatTime, formatDuration } = useFormat();
   const title = `${formatTime(start)} · ${useReasonLabel(breakdown.reasonId).name}`;
   const isOngoing = durationMin === null;
-  const status = isOngoing ? t("dashboard.handover.stillStopped") : formatDuration(durationMin);
+  const status = isOngoing ? t("common.stillStopped") : formatDuration(durationMin);
   return (
     <Touchable label={[title, status, comment].filter(Boolean).join(", ")} onPress={onPress}>
       <Row gap="md" padding="lg">

@@ -36,9 +36,9 @@ export function HandoverCard({ machine, shift }: HandoverCardProps): ReactElemen
     !hasEndedToday && formatDay(shift.productionDay),
     oee !== null && t("dashboard.handover.oee", { value: formatPercent(oee) }),
     noteCount > 0 && t("dashboard.handover.noteCount", { count: noteCount }),
-    breakdownCount > 0 && t("dashboard.handover.breakdownCount", { count: breakdownCount }),
+    breakdownCount > 0 && t("common.breakdownCount", { count: breakdownCount }),
     uncapturedCount > 0 && t("dashboard.handover.uncapturedCount", { uncapturedCount }),
-    isStillStopped && t("dashboard.handover.stillStopped"),
+    isStillStopped && t("common.stillStopped"),
   ];
   return (
     <Card isFlush isDanger={isStillStopped}>

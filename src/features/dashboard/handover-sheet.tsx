@@ -89,9 +89,7 @@ export function HandoverSheet(props: HandoverSheetProps): ReactElement {
           </Column>
         </>
       )}
-      {shift.breakdowns.length > 0 && (
-        <SectionHeader title={t("dashboard.handover.breakdowns")} hasDivider />
-      )}
+      {shift.breakdowns.length > 0 && <SectionHeader title={t("common.breakdowns")} hasDivider />}
       {shift.breakdowns.map((breakdown) => (
         <HandoverBreakdown
           key={breakdown.id}

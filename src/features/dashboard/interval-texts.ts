@@ -26,7 +26,7 @@ export function getStatusText(
   const minutesLeft = (toTimeRange(interval).endMs - nowMs) / MINUTE_MS;
   const duration = format.formatDuration(Math.abs(minutesLeft));
   if (phase === "running") return t("dashboard.interval.minutesLeft", { duration });
-  if (phase === "plannedOff") return t("dashboard.interval.plannedOff");
+  if (phase === "plannedOff") return t("common.noProduction");
   if (phase !== "due") return t("common.open");
   const hasAge = minutesLeft < 0 && -minutesLeft <= MAX_DUE_AGE_MIN;
   return hasAge ? t("dashboard.interval.dueFor", { duration }) : t("common.due");
@@ -47,5 +47,5 @@ export function listLossTexts(
   const unexplainedMin = floorUnexplainedMin(totals);
   if (unexplainedMin === 0) return texts;
   const minutes = format.formatMinutes(unexplainedMin);
-  return [...texts, t("dashboard.interval.unexplained", { minutes })];
+  return [...texts, t("capture.losses.unexplained", { minutes })];
 }

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 
 import type { Action } from "@/domain/action";
 import { type DayRange, isDayInRange } from "@/domain/day-index";
-import { calculateEffectiveness } from "@/domain/effectiveness";
+import { calculateEffectiveness, getShownChange } from "@/domain/effectiveness";
 
 import type { TableRow } from "./csv-columns";
 import { getLocalTime, getOffsetHours, toPercent } from "./csv-format";
@@ -24,6 +24,7 @@ function getChangeRatio({ baselineTotals, resultTotals }: Action): number | null
 }
 
 export function buildActionRow(action: Action, names: CsvNames, t: TFunction): TableRow<"actions"> {
+  const change = getShownChange(getChangeRatio(action));
   return {
     machine: names.machineName,
     title: action.title,
@@ -32,13 +33,13 @@ export function buildActionRow(action: Action, names: CsvNames, t: TFunction): T
     owner: action.owner,
     dueDate: action.dueDate,
     progress: action.progressPct,
-    status: t(`export.values.${action.status}`),
+    status: t(`actions.status.${action.status}`),
     createdAt: getLocalTime(action.createdAt),
     createdAtOffset: getOffsetHours(action.createdAt),
     doneAt: getLocalTime(action.doneAt),
     doneAtOffset: getOffsetHours(action.doneAt),
     baselineLossPerHour: action.baselineLossPerHour,
     resultLossPerHour: action.resultLossPerHour,
-    change: toPercent(getChangeRatio(action), 0),
+    change: toPercent(change.ratio, change.fractionDigits),
   };
 }

@@ -39,7 +39,7 @@ export function createCsvNames(
     },
     labels: {
       capture: t("export.values.capture"),
-      breakdown: t("export.values.breakdown"),
+      breakdown: t("common.breakdown"),
       ongoing: t("export.values.ongoing"),
       ended: t("export.values.ended"),
     },

@@ -61,7 +61,7 @@ export function ExportForm({
           onChange({ ...selection, machineId: value === ALL_MACHINES ? null : value })
         }
       />
-      <Field label={t("export.period")}>
+      <Field label={t("common.period")}>
         <Row gap="sm" isWrapping>
           {RANGE_PRESETS.map((preset) => (
             <Chip
@@ -76,14 +76,14 @@ export function ExportForm({
       </Field>
       <DateFields gap="lg" align="stretch">
         <DateField
-          label={t("export.firstDay")}
+          label={t("common.firstDay")}
           value={range.firstDay}
           isDisabled={isDisabled}
           style={dateFieldStyle}
           onChange={(firstDay) => onChange({ ...selection, period: { ...range, firstDay } })}
         />
         <DateField
-          label={t("export.lastDay")}
+          label={t("common.lastDay")}
           value={range.lastDay}
           error={rangeError}
           isDisabled={isDisabled}

@@ -18,7 +18,7 @@ export function getShiftStatus(
   t: TFunction,
 ): { readonly label: string; readonly tone: StatusTone } {
   if (shift?.state !== "running") return { label: t("machines.card.noShiftNow"), tone: "neutral" };
-  if (shift.isPlannedOff) return { label: t("machines.card.noProduction"), tone: "neutral" };
+  if (shift.isPlannedOff) return { label: t("common.noProduction"), tone: "neutral" };
   return { label: shiftName, tone: "success" };
 }
 

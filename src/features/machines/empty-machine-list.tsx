@@ -27,7 +27,7 @@ export function EmptyMachineList({ hasArchivedMachines }: EmptyMachineListProps)
           variant="filled"
           size="large"
           icon={Add01Icon}
-          label={t("machines.add")}
+          label={t("common.addMachine")}
           onPress={() => router.push("/machines/new")}
         />
         {hasArchivedMachines ? (

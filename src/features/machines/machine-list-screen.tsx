@@ -62,7 +62,7 @@ export function MachineListScreen(): ReactElement {
             variant="outline"
             size="large"
             icon={Add01Icon}
-            label={t("machines.add")}
+            label={t("common.addMachine")}
             onPress={() => router.push("/machines/new")}
           />
           {!isPhone && captureButton}

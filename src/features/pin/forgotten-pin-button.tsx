@@ -30,7 +30,7 @@ export function ForgottenPinButton(): ReactElement {
             <Button label={t("common.close")} isExpanded onPress={closeDialog} />
             <Button
               variant="filled"
-              label={t("pin.forgotten.openBackup")}
+              label={t("backup.create.action")}
               isExpanded
               onPress={openBackup}
             />

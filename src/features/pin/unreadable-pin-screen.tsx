@@ -23,7 +23,7 @@ export function UnreadablePinScreen(): ReactElement {
         <Button
           variant="filled"
           size="large"
-          label={t("pin.forgotten.openBackup")}
+          label={t("backup.create.action")}
           onPress={() => router.replace("/settings/backup")}
         />
       </Card>

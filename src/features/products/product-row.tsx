@@ -38,7 +38,7 @@ export function ProductRow({
   const rateText = t("setup.cycle.perHour", { pieces });
   const speedText = `${cycleText} · ${rateText}`;
   const hasStatus = isCurrent || !active;
-  const status = t(active ? "products.current" : "products.inactive");
+  const status = t(active ? "products.current" : "common.inactive");
   return (
     <>
       <ListRow

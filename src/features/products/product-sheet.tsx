@@ -76,7 +76,7 @@ export function ProductSheet({ initialForm, catalog, onClose }: ProductSheetProp
         isDirty={isDirty}
         onClose={onClose}
         title={t(storedProduct ? "products.edit" : "products.add")}
-        subtitle={draft.active ? undefined : t("products.inactive")}
+        subtitle={draft.active ? undefined : t("common.inactive")}
         header={errorMessage && <Notice tone="danger" message={errorMessage} />}
         footer={
           <SheetButtons

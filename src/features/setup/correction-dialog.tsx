@@ -93,7 +93,7 @@ export function CorrectionDialog({
           {scope === "fromDate" && (
             <>
               <DateField
-                label={t("products.correction.firstDay")}
+                label={t("common.firstDay")}
                 value={firstDay}
                 minDay={addDays(today, 1 - MAX_CORRECTION_DAY_COUNT)}
                 maxDay={today}

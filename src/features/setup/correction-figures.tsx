@@ -25,7 +25,7 @@ export function CorrectionFigures({ preview }: { readonly preview: PreviewState 
   const { before, after } = result.value;
   if (before.capturedCount === 0) return <Notice message={t("products.correction.noIntervals")} />;
   const figures = [
-    { label: t("products.correction.intervalCount"), value: formatInteger(before.capturedCount) },
+    { label: t("common.intervals"), value: formatInteger(before.capturedCount) },
     {
       label: t("products.correction.oeeBefore"),
       value: formatPercent(calculateOee(before).oee, 1),

@@ -18,7 +18,7 @@ export function listReasonSections(reasons: readonly ReasonSetup[], t: TFunction
     reasons: reasons.filter((reason) => reason.active && reason.category === category),
   }));
   const inactiveSection = {
-    title: t("setup.reasons.inactive"),
+    title: t("common.inactive"),
     subtitle: t("setup.reasons.inactiveHint"),
     reasons: reasons.filter(({ active }) => !active),
   };

@@ -51,7 +51,7 @@ export function ReasonSheet({
       isDirty={isDirty}
       onClose={onClose}
       title={t(isNew ? "setup.reasons.add" : "setup.reasons.edit")}
-      subtitle={reason.active ? undefined : t("setup.reasons.inactive")}
+      subtitle={reason.active ? undefined : t("common.inactive")}
       footer={
         <SheetButtons
           confirmLabel={t("common.done")}

@@ -14,10 +14,10 @@ export const actionsTexts: Translation<typeof english> = {
   row: {
     overdue: "{{status}} · überfällig",
     measuring: "Erledigt · Tag {{day}} von {{dayCount}}",
-    due: "Bis {{date}}",
+    due: "Termin {{date}}",
   },
   list: {
-    openCount: "{{count}}\u00A0anstehend",
+    openCount: "{{count}}\u00A0zu erledigen",
     overdueCount: "{{count}}\u00A0überfällig",
     measuredCount: "{{count}}\u00A0in Messung",
     emptyTitle: "Noch keine Maßnahmen",
@@ -26,17 +26,15 @@ export const actionsTexts: Translation<typeof english> = {
     noMatchTitle: "Keine Maßnahmen mit diesem Status",
     noMatchMessage: "Es gibt Maßnahmen mit einem anderen Status.",
     showAll: "Alle Maßnahmen anzeigen",
-    noMachineTitle: "Noch keine Maschinen",
     noMachineMessage: "Eine Maßnahme gehört zu einer Maschine und einem ihrer Verlustgründe.",
-    addMachine: "Maschine hinzufügen",
   },
   form: {
     details: "Details",
     title: "Titel",
     titlePlaceholder: "Was wird getan?",
-    reason: "Verlustgrund",
     inactiveReason: "{{name}} (inaktiv)",
-    noReasons: "Diese Maschine hat keinen aktiven Verlustgrund. Legen Sie zuerst einen an.",
+    noReasons:
+      "Diese Maschine hat keinen aktiven Verlustgrund. Legen Sie einen in den Stammdaten an.",
     owner: "Verantwortlich",
     ownerPlaceholder: "Person oder Team",
     dueDate: "Termin",
@@ -96,7 +94,7 @@ export const actionsTexts: Translation<typeof english> = {
         "Dieser Grund hatte in den {{dayCount}} Tagen davor keine Verluste, daher gibt es nichts zu vergleichen. Prüfen Sie Verlustgrund und Datum.",
     },
     newLosses: {
-      title: "Die Verluste begannen erst danach",
+      title: "Die Verluste traten erst danach auf",
       message:
         "Dieser Grund hatte vorher keine Verluste, jetzt aber schon. Öffnen Sie die Maßnahme für einen neuen Versuch.",
     },
@@ -120,7 +118,7 @@ export const actionsTexts: Translation<typeof english> = {
   },
   chart: {
     start: "{{dayCount}} Tage vorher",
-    end: "{{dayCount}} Tage danach",
+    end: "{{dayCount}} Tage nachher",
     done: "Erledigt {{date}}",
     label: "Verlustminuten pro Stunde, Tag für Tag",
     bar: "24 Stunden ab {{start}}: {{value}}",

@@ -13,12 +13,12 @@ export const backupTexts: Translation<typeof english> = {
   create: {
     action: "Sicherung erstellen",
     explanation:
-      "Ihre Daten liegen nur auf diesem Gerät. Bewahren Sie eine Sicherung woanders auf, etwa auf einem USB-Stick oder Computer. Sie lässt sich auf jedem Tablet oder Telefon wiederherstellen.",
+      "Ihre Daten liegen nur auf diesem Gerät. Bewahren Sie eine Sicherung an einem anderen Ort auf, etwa auf einem USB-Stick oder PC. Sie lässt sich auf jedem Tablet oder Smartphone wiederherstellen.",
     progress: "Sicherung wird erstellt",
     failed: "Die Sicherung ist fehlgeschlagen",
     created: "Sicherung erstellt",
     checkCopy:
-      "Taktlog sieht nicht, wohin die Datei ging. Bitte prüfen Sie, ob sie angekommen ist.",
+      "Taktlog erfährt nicht, wo die Datei abgelegt wurde. Bitte prüfen Sie, ob sie angekommen ist.",
     shareAgain: "Erneut teilen",
     nothingTitle: "Noch nichts zu sichern",
     nothingMessage: "Sobald Sie eine Maschine angelegt haben, können Sie ihre Daten hier sichern.",
@@ -30,26 +30,22 @@ export const backupTexts: Translation<typeof english> = {
   scope: {
     title: "Das enthält eine Sicherung",
     setup: "Maschinen und Stammdaten",
-    setupDetail: "Schichten, Verlustgründe, Produkte, Kalender und Einstellungen",
-    intervals: "Jedes Intervall",
+    setupDetail: "Schichten, Verlustgründe, Produkte, Kalender und Optionen",
+    intervals: "Alle Intervalle",
     intervalsDetail: "Stückzahlen, Verlustminuten und Notizen",
     breakdowns: "Störungen",
     breakdownsDetail: "Mit Kommentaren und Fotos",
     actions: "Maßnahmen",
     actionsDetail: "Mit ihrer gemessenen Wirkung",
-    pin: "Nie die PIN",
+    pin: "Ohne PIN",
     pinDetail: "Die Datei hat kein Passwort, bewahren Sie sie sicher auf",
     limit:
       "Eine Sicherung fasst bis zu 4 GB und 65.535 Dateien. Darüber hinaus können Sie die älteren Fotos weglassen.",
   },
   contents: {
     title: "In dieser Sicherung",
-    period: "Zeitraum",
     machines: "Maschinen",
-    intervals: "Intervalle",
-    breakdowns: "Störungen",
     photos: "Fotos",
-    actions: "Maßnahmen",
     skipped_one: "{{count}} beschädigter Datensatz fehlt in dieser Sicherung",
     skipped_other: "{{count}} beschädigte Datensätze fehlen in dieser Sicherung",
     placeholders:
@@ -57,15 +53,12 @@ export const backupTexts: Translation<typeof english> = {
     missingPhotos_one: "{{count}} Foto war nicht auffindbar und fehlt in dieser Sicherung",
     missingPhotos_other: "{{count}} Fotos waren nicht auffindbar und fehlen in dieser Sicherung",
     olderPhotos: "Fotos von vor dem {{date}} sind nicht in dieser Sicherung.",
-    showAll: "Alle anzeigen",
   },
   progress: {
     message: "Bitte lassen Sie Taktlog geöffnet.",
   },
   current: {
     title: "Jetzt auf diesem Gerät",
-    machines_one: "{{count}} Maschine",
-    machines_other: "{{count}} Maschinen",
     damaged: "Daten, die sich nicht öffnen lassen",
     empty: "Noch keine Daten, es geht also nichts verloren.",
     backUpFirst: "Zuerst sichern",
@@ -86,17 +79,17 @@ export const backupTexts: Translation<typeof english> = {
     confirmMessage:
       "Alles auf diesem Gerät wird durch die Sicherung vom {{date}} ersetzt. Was nicht in dieser Sicherung steht, geht verloren.",
     confirm: "Ersetzen",
-    progress: "Prüfen und wiederherstellen",
+    progress: "Sicherung wird geprüft und eingelesen",
     done: "Sicherung wiederhergestellt",
   },
   deleteAll: {
     title: "Alle Daten löschen",
-    subtitle: "Zurück zum Zustand nach der Installation",
+    subtitle: "Setzt Taktlog vollständig zurück",
     scope: "Das wird gelöscht",
-    settings: "Einstellungen und PIN",
+    settings: "Optionen und PIN",
     settingsDetail: "Auch Exporte, die noch auf diesem Gerät liegen",
     warning:
-      "Das lässt sich nicht rückgängig machen. Nur eine woanders aufbewahrte Sicherung bringt die Daten zurück.",
+      "Das lässt sich nicht rückgängig machen. Nur eine extern aufbewahrte Sicherung bringt die Daten zurück.",
     confirmTitle: "Alle Daten löschen?",
     confirmMessage:
       "Alle Maschinen, Einträge, Fotos und die PIN werden endgültig von diesem Gerät gelöscht.",

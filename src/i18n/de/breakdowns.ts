@@ -2,10 +2,7 @@ import type { breakdownsTexts as english } from "../en/breakdowns";
 import type { Translation } from "../translation";
 
 export const breakdownsTexts: Translation<typeof english> = {
-  breakdown: "Störung",
   newBreakdown: "Neue Störung",
-  unknownReason: "Unbekannter Grund",
-  stillStopped: "Steht noch",
   openInterval: "{{interval}} öffnen",
   openOther: "Diese Störung öffnen",
   ongoing: {
@@ -43,15 +40,13 @@ export const breakdownsTexts: Translation<typeof english> = {
     recovered: "Ihre Eingabe zur Störung ist wieder da. Sie ist noch nicht gespeichert.",
     noReasonTitle: "Noch kein Verlustgrund",
     noReasonMessage:
-      "Eine Störung braucht einen Grund. Legen Sie einen in den Einstellungen von {{machineName}} an.",
-    openSetup: "Einstellungen öffnen",
+      "Eine Störung braucht einen Grund. Legen Sie einen in den Stammdaten von {{machineName}} an.",
     archivedTitle: "Maschine archiviert",
-    openArchive: "Archiv öffnen",
   },
   allocation: {
-    previewTitle: "Minuten zählen zu",
-    title: "Minuten gezählt in",
-    empty: "Wählen Sie eine Dauer, um zu sehen, welche Intervalle die Minuten erhalten.",
+    previewTitle: "Minuten werden gebucht auf",
+    title: "Minuten gebucht auf",
+    empty: "Wählen Sie eine Dauer, um zu sehen, auf welche Intervalle die Minuten gebucht werden.",
     refused: "Ändern Sie Beginn oder Dauer, um die Intervalle zu sehen.",
     ongoing: "Die Minuten zählen weiter, bis die Maschine wieder läuft.",
     more_one: "{{count}} weiteres Intervall",
@@ -62,7 +57,7 @@ export const breakdownsTexts: Translation<typeof english> = {
   photos: {
     title: "Fotos",
     count: "{{count}} von {{maxCount}}",
-    add: "Foto machen",
+    add: "Kamera",
     library: "Galerie",
     photo: "Foto {{number}}",
     remove: "Foto {{number}} entfernen",
@@ -71,13 +66,12 @@ export const breakdownsTexts: Translation<typeof english> = {
       "Taktlog darf die Kamera nicht verwenden. Erlauben Sie es in den Systemeinstellungen. Einen Kommentar können Sie trotzdem speichern.",
     libraryDenied:
       "Taktlog darf Ihre Fotos nicht verwenden. Erlauben Sie es in den Systemeinstellungen. Einen Kommentar können Sie trotzdem speichern.",
-    openSettings: "Einstellungen öffnen",
+    openSettings: "Systemeinstellungen",
     unavailable: "Auf diesem Gerät gibt es dafür keine App. Versuchen Sie die andere Foto-Taste.",
     failed:
       "Das Foto konnte nicht hinzugefügt werden. Prüfen Sie den freien Speicher und versuchen Sie es erneut.",
   },
   log: {
-    title: "Störungen",
     search: "Störungen suchen",
     filter: "Filter",
     removeFilter: "Filter {{name}} entfernen",
@@ -90,8 +84,6 @@ export const breakdownsTexts: Translation<typeof english> = {
     lastDays: "Letzte {{count}} Tage",
     reset: "Zurücksetzen",
     apply: "Anzeigen",
-    count_one: "{{count}} Störung",
-    count_other: "{{count}} Störungen",
     since: "seit {{start}}",
     photoCount_one: "{{count}} Foto",
     photoCount_other: "{{count}} Fotos",
@@ -102,18 +94,14 @@ export const breakdownsTexts: Translation<typeof english> = {
       "Halten Sie einen Stillstand mit Kommentar und Fotos fest, damit die nächste Schicht Bescheid weiß.",
     noMatchTitle: "Keine Störungen gefunden",
     noMatchMessage: "Zu dieser Suche und diesen Filtern passt nichts.",
-    clearFilters: "Alle anzeigen",
-    noMachineTitle: "Noch keine Maschinen",
-    noMachineMessage: "Legen Sie zuerst eine Maschine an. Ihre Störungen stehen dann hier.",
-    addMachine: "Maschine anlegen",
-    incomplete: "Einige Tage sind beschädigt. Ihre Störungen fehlen hier.",
+    noMachineMessage: "Legen Sie zuerst eine Maschine an. Deren Störungen stehen dann hier.",
+    incomplete: "Einige Tage sind beschädigt. Deren Störungen fehlen hier.",
   },
   detail: {
     noComment: "Kein Kommentar.",
     recorded: "Erfasst {{time}}",
     recordedBy: "Erfasst {{time}} von {{initials}}",
     changed: "geändert {{time}}",
-    createAction: "Maßnahme anlegen",
     deleteTitle: "Diese Störung löschen?",
     deleteMessage: "Ihre Minuten werden aus den Intervallen entfernt und ihre Fotos gelöscht.",
     deleted: "Störung gelöscht",

@@ -4,30 +4,25 @@ import type { Translation } from "../translation";
 export const calendarTexts: Translation<typeof english> = {
   title: "Kalender",
   subtitle: "Feiertage und Sonderschichten",
-  previousMonth: "Voriger Monat",
+  previousMonth: "Vorheriger Monat",
   nextMonth: "Nächster Monat",
   noProduction: "Keine Produktion",
   partlyOff: "Teilweise frei",
   extraShift: "Sonderschicht",
   noShift: "Keine Schicht",
   noShiftOnDay: "An diesem Tag ist keine Schicht geplant.",
-  machineCount_one: "{{count}} Maschine",
-  machineCount_other: "{{count}} Maschinen",
   closedMachineCount: "{{closedCount}} frei",
   exceptions: "Ausnahmen",
   noExceptions:
     "Keine in diesem Monat. Wählen Sie einen Tag und tragen Sie „Keine Produktion“ oder eine Sonderschicht ein.",
-  noMachinesTitle: "Noch keine Maschinen",
   noMachinesMessage:
-    "Legen Sie zuerst eine Maschine an. Ihre Feiertage und Sonderschichten stehen dann hier.",
+    "Legen Sie zuerst eine Maschine an. Feiertage und Sonderschichten tragen Sie dann hier ein.",
   progress: "Intervalle werden aktualisiert",
   closure: {
-    firstDay: "Erster Tag",
-    lastDay: "Letzter Tag",
     wholeDay: "Ganzer Tag",
     note: "Notiz",
     notePlaceholder: "Optional, etwa „Feiertag“",
-    hint: "Diese Zeit zählt nicht zur OEE und braucht keine Eingabe. Erfasste Intervalle bleiben unverändert.",
+    hint: "Diese Zeit zählt nicht zur OEE und muss nicht erfasst werden. Erfasste Intervalle bleiben unverändert.",
     saved: "Als „Keine Produktion geplant“ eingetragen",
   },
   extra: {

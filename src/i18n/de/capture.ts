@@ -11,7 +11,7 @@ export const captureTexts: Translation<typeof english> = {
   savedPlannedOff: "{{interval}} ohne Produktion gespeichert",
   early:
     "Dieses Intervall läuft bis {{time}}. Es zählt mit allen {{minutes}}, auch wenn Sie früher speichern.",
-  timeSplit: "Zeitanteile: {{parts}}",
+  timeSplit: "Zeitverteilung: {{parts}}",
   section: "Teil des Formulars",
   pieces: {
     title: "Stückzahl",
@@ -24,7 +24,6 @@ export const captureTexts: Translation<typeof english> = {
     correct: "Korrigieren",
   },
   product: {
-    label: "Produkt",
     none: "Ohne Produkt",
     option: "{{name}} · {{seconds}} s",
   },
@@ -38,7 +37,6 @@ export const captureTexts: Translation<typeof english> = {
     allExplained: "Alles erklärt",
     assign: "{{minutes}} zu {{reason}} hinzufügen",
     fromBreakdown: "{{minutes}} aus Störung",
-    inactive: "Nicht mehr in Gebrauch",
     minutes: "Minuten",
     breakdown: "Störung um {{time}}",
     breakdownShare: "{{minutes}} von {{total}}",
@@ -53,10 +51,8 @@ export const captureTexts: Translation<typeof english> = {
     message: "Es geht nicht in die OEE ein und enthält weder Stückzahlen noch Verluste.",
   },
   blocked: {
-    setupTitle: "Es fehlen noch Angaben",
-    openSetup: "Maschine bearbeiten",
+    setupTitle: "Stammdaten unvollständig",
     notStartedTitle: "Zu früh zum Erfassen",
-    stoppedTitle: "Steht noch",
     openBreakdown: "Störung öffnen",
   },
   menu: {

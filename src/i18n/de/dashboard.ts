@@ -2,18 +2,12 @@ import type { dashboardTexts as english } from "../en/dashboard";
 import type { Translation } from "../translation";
 
 export const dashboardTexts: Translation<typeof english> = {
-  cycle: "{{seconds}} s pro Stück",
-  setup: "Maschine bearbeiten",
-  evaluation: "Auswertung",
-  actions: "Maßnahmen",
-  breakdown: "Störung",
   capture: "Erfassen",
   captureInterval: "{{interval}} erfassen",
-  captureDue: "{{dueCount}} fällige erfassen",
   oeeThisShift: "OEE der Schicht",
   scrapShare: "{{share}} aller Teile",
   shift: {
-    previous: "Vorige Schicht",
+    previous: "Vorherige Schicht",
     next: "Nächste Schicht",
     current: "Zur aktuellen Schicht",
     chooseDay: "Tag wählen",
@@ -21,10 +15,8 @@ export const dashboardTexts: Translation<typeof english> = {
   interval: {
     dueFor: "Fällig seit {{duration}}",
     minutesLeft: "Offen · noch {{duration}}",
-    pieces: "{{good}} von {{possible}} Stück",
+    pieces: "{{good}} von {{possible}} Teilen",
     loss: "{{reason}} {{minutes}}",
-    unexplained: "{{minutes}} ohne Grund",
-    plannedOff: "Nicht geplant",
   },
   losses: {
     title: "Größte Verluste",
@@ -40,18 +32,18 @@ export const dashboardTexts: Translation<typeof english> = {
     title: "Noch keine Intervalle",
     message: "Die Intervalle erscheinen hier, sobald eine Schicht dieser Maschine beginnt.",
     noShiftTitle: "Diese Maschine hat keine Schicht",
-    noShiftMessage: "Legen Sie eine Schicht an, dann erscheinen hier ihre Intervalle.",
+    noShiftMessage:
+      "Legen Sie in den Stammdaten eine Schicht an, dann erscheinen hier die Intervalle.",
     archivedMessage: "Vor der Archivierung wurde für diese Maschine nichts erfasst.",
   },
   archived: {
     title: "Diese Maschine ist archiviert",
-    message: "Sie erhält keine neuen Intervalle. Ihr Verlauf bleibt erhalten.",
-    action: "Archiv öffnen",
+    message: "Sie erhält keine neuen Intervalle. Die Historie bleibt erhalten.",
   },
   older: {
     message_one: "{{count}} Intervall ist seit über einer Woche fällig.",
     message_other: "{{count}} Intervalle sind seit über einer Woche fällig.",
-    action: "Ältestes zeigen",
+    action: "Ältestes anzeigen",
   },
   filled: {
     message_one: "In {{count}} fälligen Intervall stand die Maschine durchgehend.",
@@ -69,13 +61,9 @@ export const dashboardTexts: Translation<typeof english> = {
     oee: "OEE {{value}}",
     noteCount_one: "{{count}} Notiz",
     noteCount_other: "{{count}} Notizen",
-    breakdownCount_one: "{{count}} Störung",
-    breakdownCount_other: "{{count}} Störungen",
     uncapturedCount: "{{uncapturedCount}} nicht erfasst",
-    stillStopped: "Steht noch",
     uncaptured: "Nicht erfasst",
     notes: "Notizen",
-    breakdowns: "Störungen",
     nothingToReport: "Keine Notizen, keine Störungen, und alles ist erfasst.",
     openShift: "Diese Schicht öffnen",
   },

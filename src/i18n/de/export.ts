@@ -6,7 +6,6 @@ export const exportTexts: Translation<typeof english> = {
   subtitle: "Für Excel und LibreOffice",
   selection: "Auswahl",
   archivedMachine: "{{name}} (archiviert)",
-  period: "Zeitraum",
   presets: {
     today: "Heute",
     thisWeek: "Diese Woche",
@@ -16,8 +15,6 @@ export const exportTexts: Translation<typeof english> = {
     thisYear: "Dieses Jahr",
     everything: "Alles",
   },
-  firstDay: "Erster Tag",
-  lastDay: "Letzter Tag",
   start: "Dateien erstellen",
   changeSelection: "Auswahl ändern",
   running: "Dateien werden erstellt",
@@ -33,7 +30,7 @@ export const exportTexts: Translation<typeof english> = {
         "Die OEE eines Zeitraums folgt aus den Summen der Minutenspalten. Der Mittelwert der OEE-Spalte weicht davon ab.",
     },
     nightShift: {
-      title: "Nachtschichten bleiben ganz",
+      title: "Nachtschichten werden nicht geteilt",
       message: "Eine Schicht zählt zu dem Tag, an dem sie beginnt.",
     },
   },
@@ -53,7 +50,7 @@ export const exportTexts: Translation<typeof english> = {
   empty: {
     title: "Noch nichts zu exportieren",
     message:
-      "Legen Sie eine Maschine an und erfassen Sie das erste Intervall. Danach können die Zahlen nach Excel.",
+      "Legen Sie eine Maschine an und erfassen Sie das erste Intervall. Danach lassen sich die Zahlen für Excel exportieren.",
     action: "Zu den Maschinen",
   },
   tables: {
@@ -117,13 +114,7 @@ export const exportTexts: Translation<typeof english> = {
   },
   values: {
     capture: "Erfassung",
-    breakdown: "Störung",
     ongoing: "Dauert an",
     ended: "Beendet",
-    open: "Offen",
-    in_progress: "In Bearbeitung",
-    done: "Erledigt",
-    verified: "Wirksam",
-    ineffective: "Nicht wirksam",
   },
 };

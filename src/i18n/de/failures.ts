@@ -29,7 +29,7 @@ export const failuresTexts: Translation<typeof english> = {
   breaksOverlap: "Zwei Pausen überschneiden sich.",
   categoryLocked: "Zu „{{name}}“ gibt es schon Daten. Die Kategorie bleibt deshalb fest.",
   machineArchived: "Diese Maschine ist archiviert. Holen Sie sie zuerst aus dem Archiv zurück.",
-  machineStopped: "An dieser Maschine läuft noch eine Störung. Beenden Sie sie zuerst.",
+  machineStopped: "An dieser Maschine steht noch eine Störung an. Beenden Sie sie zuerst.",
   extraShiftOverlaps: "Das überschneidet sich mit „{{shiftName}}“ an {{machineName}}.",
   setupIncomplete: "Diese Maschine braucht mindestens eine Schicht und einen aktiven Verlustgrund.",
   intervalNotStarted: "Dieses Intervall hat noch nicht begonnen.",
@@ -43,7 +43,7 @@ export const failuresTexts: Translation<typeof english> = {
   intervalNotFilled: "Eines dieser Intervalle hat sich geändert. Bitte prüfen Sie sie noch einmal.",
   splitOutsideInterval: "Bitte eine Uhrzeit innerhalb von {{interval}} wählen.",
   splitPartWithoutPlannedTime:
-    "Ein Teil läge ganz in einer Pause. Bitte eine andere Uhrzeit wählen.",
+    "Ein Abschnitt läge ganz in einer Pause. Bitte eine andere Uhrzeit wählen.",
   intervalsNotConsecutive:
     "Bitte mindestens zwei aufeinanderfolgende Intervalle einer Schicht wählen.",
   breakdownsOverlap:
@@ -59,7 +59,7 @@ export const failuresTexts: Translation<typeof english> = {
   sameStopUnanswered: "Für diesen Grund sind zu dieser Zeit schon {{minutes}} erfasst.",
   notFound: "Diesen Eintrag gibt es nicht mehr.",
   storageFull:
-    "Der Gerätespeicher ist voll, es wurde nichts gespeichert. Schaffen Sie Platz und versuchen Sie es erneut.",
+    "Der Gerätespeicher ist voll, es wurde nichts gespeichert. Geben Sie Speicher frei und versuchen Sie es erneut.",
   storageFailed:
     "Der Gerätespeicher hat nicht geantwortet, es wurde nichts geändert. Bitte versuchen Sie es erneut. ({{detail}})",
   valueTooLarge: "Es wurde nichts gespeichert, weil dieser Datensatz zu groß würde: {{value}}.",
@@ -92,7 +92,7 @@ export const failuresTexts: Translation<typeof english> = {
     "Die Sicherung wurde erstellt, ließ sich aber nicht teilen. Bitte versuchen Sie es erneut. ({{detail}})",
   values: {
     schemaVersion: "die Datenversion",
-    settings: "die Einstellungen",
+    settings: "die Optionen",
     pin: "die PIN",
     machines: "die Maschinenliste",
     shifts: "die Schichten",

@@ -2,7 +2,6 @@ import type { machinesTexts as english } from "../en/machines";
 import type { Translation } from "../translation";
 
 export const machinesTexts: Translation<typeof english> = {
-  add: "Maschine anlegen",
   captureDue: "{{dueCount}} fällige erfassen",
   empty: {
     title: "Legen Sie Ihre erste Maschine an",
@@ -19,11 +18,10 @@ export const machinesTexts: Translation<typeof english> = {
     stopped: "Steht",
     stoppedFor: "Steht seit {{duration}}",
     noShiftNow: "Keine Schicht",
-    noProduction: "Keine Produktion",
     nextShift: "{{shiftName}} ab {{time}}",
     dayUnavailable: "Die heutigen Daten sind nicht verfügbar",
-    topLoss: "Top-Verlust: {{reasonName}}",
-    noLosses: "Keine Verluste erfasst",
+    topLoss: "Hauptverlust: {{reasonName}}",
+    noLosses: "Keine Verluste",
     yesterday: "Gestern {{oee}}",
     nothingCaptured: "Noch nichts erfasst",
     due: "{{dueCount}} fällig",
@@ -31,10 +29,10 @@ export const machinesTexts: Translation<typeof english> = {
   },
   archive: {
     title: "Archivierte Maschinen",
-    subtitle: "Ihr Verlauf bleibt in den Auswertungen",
+    subtitle: "Die Historie bleibt in den Auswertungen",
     emptyTitle: "Keine archivierten Maschinen",
     emptyMessage:
-      "Archivieren Sie eine Maschine in ihren Einstellungen, wenn sie nicht mehr genutzt wird. Ihr Verlauf bleibt erhalten.",
+      "Archivieren Sie eine Maschine in ihren Stammdaten, wenn sie nicht mehr genutzt wird. Die Historie bleibt erhalten.",
     restore: "Zurückholen",
     restoreMachine: "{{name}} zurückholen",
     restored: "{{name}} ist wieder in der Liste",

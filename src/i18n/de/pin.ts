@@ -17,7 +17,6 @@ export const pinTexts: Translation<typeof english> = {
     backup: "Erstellen Sie eine Sicherung und speichern Sie sie außerhalb dieses Geräts.",
     reinstall: "Deinstallieren Sie Taktlog und installieren Sie es neu.",
     restore: "Stellen Sie die Sicherung wieder her. Die PIN ist dann aus.",
-    openBackup: "Sicherung erstellen",
   },
   unreadable: {
     title: "Die gespeicherte PIN ist beschädigt",
@@ -32,10 +31,10 @@ export const pinTexts: Translation<typeof english> = {
   },
   choose: {
     title: "4-stellige PIN wählen",
-    message: "Sie schützt die Konfiguration. Erfasst wird weiter ohne PIN.",
+    message: "Sie schützt die Stammdaten. Erfasst wird weiter ohne PIN.",
     repeatTitle: "PIN wiederholen",
     repeatMessage: "So sind Tippfehler ausgeschlossen.",
-    mismatch: "Die Eingaben waren verschieden. Bitte beginnen Sie noch einmal.",
+    mismatch: "Die Eingaben stimmen nicht überein. Bitte beginnen Sie noch einmal.",
     backupHint: "PIN vergessen? Sichern, neu installieren, wiederherstellen. Nichts geht verloren.",
     saved: "PIN gespeichert",
   },
@@ -45,11 +44,11 @@ export const pinTexts: Translation<typeof english> = {
     remove: "PIN entfernen",
     removeTitle: "PIN entfernen?",
     removeMessage:
-      "Danach kann jeder an diesem Gerät die Konfiguration ändern und alle Daten löschen.",
+      "Danach kann jeder an diesem Gerät die Stammdaten ändern und alle Daten löschen.",
     removed: "PIN entfernt",
     guardedTitle: "Nur mit PIN",
     guarded:
-      "Maschinenkonfiguration, Produkte, Kalender und Archiv, PIN ändern, Sicherung wiederherstellen und alle Daten löschen.",
+      "Stammdaten, Produkte, Kalender und Archiv, PIN ändern, Sicherung wiederherstellen und alle Daten löschen.",
     openTitle: "Immer ohne PIN",
     open: "Erfassen, Störungen, Maßnahmen, Auswertung, Export und Sicherung.",
   },

@@ -11,11 +11,10 @@ export const productsTexts: Translation<typeof english> = {
     "Diese Maschine rechnet jedes Teil mit {{seconds}} s. Legen Sie Produkte nur an, wenn sie verschiedene Taktzeiten haben.",
   defaultCycle: "Intervalle ohne Produkt rechnen mit den {{seconds}} s pro Teil der Maschine.",
   current: "Aktuell",
-  inactive: "Inaktiv",
   deleteTitle: "{{name}} löschen?",
   deleteMessage: "Das Produkt kann beim Erfassen nicht mehr gewählt werden.",
   deleteUsedMessage:
-    "Damit wurden Intervalle erfasst, daher bleibt das Produkt inaktiv im Verlauf. Sie können es jederzeit wieder aktivieren.",
+    "Damit wurden Intervalle erfasst, daher bleibt das Produkt inaktiv in der Historie. Sie können es jederzeit wieder aktivieren.",
   deleted: "{{name}} gelöscht",
   deactivated: "{{name}} ist jetzt inaktiv",
   correction: {
@@ -24,13 +23,11 @@ export const productsTexts: Translation<typeof english> = {
     fromNow: "Ab jetzt",
     fromDate: "Ab Datum",
     fromNowHint:
-      "Für eine echte Änderung des Tempos. Bereits erfasste Intervalle behalten ihre Taktzeit und OEE.",
-    fromDateHint: "Für einen Wert, der falsch war. Erfasste Intervalle werden neu berechnet.",
+      "Wenn sich der Takt tatsächlich geändert hat. Bereits erfasste Intervalle behalten ihre Taktzeit und OEE.",
+    fromDateHint: "Wenn der Wert falsch war. Erfasste Intervalle werden neu berechnet.",
     withoutProductHint: "Intervalle mit einem Produkt behalten dessen Taktzeit.",
-    firstDay: "Erster Tag",
     calculating: "Wird berechnet",
     saving: "Intervalle werden aktualisiert",
-    intervalCount: "Intervalle",
     oeeBefore: "OEE vorher",
     oeeAfter: "OEE nachher",
     noIntervals: "Ab diesem Tag ändert sich kein erfasstes Intervall.",

@@ -7,12 +7,12 @@ export const settingsTexts: Translation<typeof english> = {
   theme: "Darstellung",
   themes: { system: "System", light: "Hell", dark: "Dunkel" },
   keepAwake: {
-    title: "Bildschirm anlassen",
+    title: "Bildschirm bleibt an",
     description: "Für ein fest montiertes Tablet",
   },
-  plant: "Betrieb",
+  plant: "Werk",
   pin: {
-    description: "Schützt die Konfiguration",
+    description: "Schützt die Stammdaten",
     set: "An",
     unset: "Aus",
     unreadable: "Beschädigt",
@@ -41,14 +41,14 @@ export const settingsTexts: Translation<typeof english> = {
   },
   version: "Version {{version}}",
   offline: {
-    title: "Arbeitet offline",
+    title: "Funktioniert offline",
     description: "Nur was Sie teilen, verlässt dieses Gerät",
   },
   oeeGuide: {
     title: "Was ist OEE?",
     description: "Die Kennzahl an einem Beispiel erklärt",
     example:
-      "Beispiel: eine Stunde bei 30 s je Teil, mit 10 min Stillstand, 84 Gutteilen und 6 Teilen Ausschuss.",
+      "Beispiel: eine Stunde bei 30 s pro Teil, mit 10 min Stillstand, 84 Gutteilen und 6 Teilen Ausschuss.",
     availability: "Die Maschine lief 50 von 60 Minuten.",
     performance: "Sie fertigte 90 Teile; 100 waren in dieser Zeit möglich.",
     quality: "84 der 90 Teile waren gut.",

@@ -4,7 +4,7 @@ import type { Translation } from "../translation";
 export const setupTexts: Translation<typeof english> = {
   newTitle: "Neue Maschine",
   newSubtitle: "Name und Taktzeit genügen für den Start",
-  editTitle: "Maschine bearbeiten",
+  editTitle: "Stammdaten",
   copy: "Von Maschine kopieren",
   copied: "Von {{name}} kopiert",
   added: "{{name}} angelegt",
@@ -12,8 +12,8 @@ export const setupTexts: Translation<typeof english> = {
   name: "Name",
   description: "Beschreibung",
   interval: "Erfassen alle",
-  entriesPerShift_one: "{{count}} Eingabe pro Schicht",
-  entriesPerShift_other: "{{count}} Eingaben pro Schicht",
+  entriesPerShift_one: "{{count}} Eintrag pro Schicht",
+  entriesPerShift_other: "{{count}} Einträge pro Schicht",
   target: "OEE-Ziel",
   cycle: {
     label: {
@@ -34,7 +34,7 @@ export const setupTexts: Translation<typeof english> = {
     },
     piecesPerCycle: "Teile pro Zyklus",
     hint: "So schnell kann die Maschine höchstens laufen",
-    rate: "{{pieces}} Teile pro Stunde bei vollem Tempo",
+    rate: "{{pieces}} Teile pro Stunde im Idealtakt",
     perPiece: "{{seconds}} s pro Teil",
     perHour: "{{pieces}} pro Stunde",
   },
@@ -76,8 +76,7 @@ export const setupTexts: Translation<typeof english> = {
     },
     colour: "Farbe",
     colourNumber: "Farbe {{number}}",
-    inactive: "Inaktiv",
-    inactiveHint: "Bleibt im Verlauf erhalten",
+    inactiveHint: "Bleibt in der Historie erhalten",
     reactivate: "Aktivieren",
     deactivated: "Zu „{{name}}“ gibt es Daten, der Grund bleibt inaktiv erhalten",
     measuredTitle: "Eine Maßnahme misst diesen Grund",
@@ -102,10 +101,10 @@ export const setupTexts: Translation<typeof english> = {
   },
   archive: {
     action: "Maschine archivieren",
-    hint: "Verlässt die Liste, der Verlauf bleibt",
+    hint: "Wird ausgeblendet, die Historie bleibt",
     title: "{{name}} archivieren?",
     message:
-      "Die Maschine verlässt die Liste und erhält keine neuen Intervalle. Ihr Verlauf bleibt in den Auswertungen, und Sie können sie jederzeit zurückholen.",
+      "Die Maschine wird in der Liste ausgeblendet und erhält keine neuen Intervalle. Die Historie bleibt in den Auswertungen, und Sie können die Maschine jederzeit zurückholen.",
     unsavedChanges: "Ihre ungespeicherten Änderungen in diesem Formular werden verworfen.",
     confirm: "Archivieren",
     done: "{{name}} archiviert",

@@ -11,7 +11,8 @@ export const shellTexts: Translation<typeof english> = {
   },
   crash: {
     title: "Diese Ansicht lässt sich nicht anzeigen",
-    message: "Alles Gespeicherte ist sicher. Bitte versuchen Sie es erneut. ({{detail}})",
+    message:
+      "Ihre gespeicherten Daten bleiben erhalten. Bitte versuchen Sie es erneut. ({{detail}})",
   },
   storageFull: {
     title: "Der Gerätespeicher ist voll",

@@ -23,15 +23,12 @@ export const actionsTexts = {
     noMatchTitle: "No actions with this status",
     noMatchMessage: "There are actions with another status.",
     showAll: "Show all actions",
-    noMachineTitle: "No machines yet",
     noMachineMessage: "An action belongs to a machine and one of its loss reasons.",
-    addMachine: "Add a machine",
   },
   form: {
     details: "Details",
     title: "Title",
     titlePlaceholder: "What will be done?",
-    reason: "Reason",
     inactiveReason: "{{name}} (inactive)",
     noReasons: "This machine has no active loss reason. Add one in its setup.",
     owner: "Owner",
@@ -105,9 +102,9 @@ export const actionsTexts = {
   baseline: {
     title: "Starting point",
     noReasonTitle: "Choose a reason",
-    noReasonMessage: "You will see how much time it costs now, and the goal for this action.",
+    noReasonMessage: "You will see how much time it costs now, and the target for this action.",
     lastDays: "Last {{dayCount}} days",
-    goal: "Goal",
+    goal: "Target",
     reduction: "{{reduction}} less",
     noData:
       "Nothing was captured in the last {{dayCount}} days, so there is no starting point yet.",

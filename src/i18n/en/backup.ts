@@ -40,12 +40,8 @@ export const backupTexts = {
   },
   contents: {
     title: "In this backup",
-    period: "Period",
     machines: "Machines",
-    intervals: "Intervals",
-    breakdowns: "Breakdowns",
     photos: "Photos",
-    actions: "Actions",
     skipped_one: "{{count}} damaged record is not in this backup",
     skipped_other: "{{count}} damaged records are not in this backup",
     placeholders:
@@ -53,15 +49,12 @@ export const backupTexts = {
     missingPhotos_one: "{{count}} photo was missing and is not in this backup",
     missingPhotos_other: "{{count}} photos were missing and are not in this backup",
     olderPhotos: "Photos from before {{date}} are not in this backup.",
-    showAll: "Show all",
   },
   progress: {
     message: "Please keep Taktlog open.",
   },
   current: {
     title: "On this device now",
-    machines_one: "{{count}} machine",
-    machines_other: "{{count}} machines",
     damaged: "Data that cannot be opened",
     empty: "No data yet, so nothing is lost.",
     backUpFirst: "Back up first",

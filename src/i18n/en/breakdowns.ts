@@ -1,8 +1,5 @@
 export const breakdownsTexts = {
-  breakdown: "Breakdown",
   newBreakdown: "New breakdown",
-  unknownReason: "Unknown reason",
-  stillStopped: "Still stopped",
   openInterval: "Open {{interval}}",
   openOther: "Open that breakdown",
   ongoing: {
@@ -40,9 +37,7 @@ export const breakdownsTexts = {
     recovered: "Your breakdown entry is back. It is not saved yet.",
     noReasonTitle: "No loss reason yet",
     noReasonMessage: "A breakdown needs a reason. Add one in the setup of {{machineName}}.",
-    openSetup: "Open setup",
     archivedTitle: "Machine archived",
-    openArchive: "Open archive",
   },
   allocation: {
     previewTitle: "Minutes are added to",
@@ -67,12 +62,11 @@ export const breakdownsTexts = {
       "Taktlog is not allowed to use the camera. Allow it in the system settings. You can still save a comment.",
     libraryDenied:
       "Taktlog is not allowed to use your photos. Allow it in the system settings. You can still save a comment.",
-    openSettings: "Open settings",
+    openSettings: "System settings",
     unavailable: "This device has no app for that. Try the other photo button.",
     failed: "The photo could not be added. Check that the device has free space and try again.",
   },
   log: {
-    title: "Breakdowns",
     search: "Search breakdowns",
     filter: "Filter",
     removeFilter: "Remove filter {{name}}",
@@ -85,8 +79,6 @@ export const breakdownsTexts = {
     lastDays: "Last {{count}} days",
     reset: "Reset",
     apply: "Show breakdowns",
-    count_one: "{{count}} breakdown",
-    count_other: "{{count}} breakdowns",
     since: "since {{start}}",
     photoCount_one: "{{count}} photo",
     photoCount_other: "{{count}} photos",
@@ -96,10 +88,7 @@ export const breakdownsTexts = {
     emptyMessage: "Record a stop with a comment and photos, so that the next shift can follow it.",
     noMatchTitle: "No breakdowns found",
     noMatchMessage: "Nothing matches this search and these filters.",
-    clearFilters: "Show all",
-    noMachineTitle: "No machines yet",
     noMachineMessage: "Add a machine first. Its breakdowns will be listed here.",
-    addMachine: "Add machine",
     incomplete: "Some days are damaged, so their breakdowns are missing here.",
   },
   detail: {
@@ -107,7 +96,6 @@ export const breakdownsTexts = {
     recorded: "Recorded {{time}}",
     recordedBy: "Recorded {{time}} by {{initials}}",
     changed: "changed {{time}}",
-    createAction: "Create action",
     deleteTitle: "Delete this breakdown?",
     deleteMessage: "Its minutes are taken out of the intervals, and its photos are deleted.",
     deleted: "Breakdown deleted",

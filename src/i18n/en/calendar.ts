@@ -8,18 +8,13 @@ export const calendarTexts = {
   extraShift: "Extra shift",
   noShift: "No shift",
   noShiftOnDay: "No shift is planned on this day.",
-  machineCount_one: "{{count}} machine",
-  machineCount_other: "{{count}} machines",
   closedMachineCount: "{{closedCount}} off",
   exceptions: "Exceptions",
   noExceptions:
     "None in this month. Select a day, then mark it as no production or add an extra shift.",
-  noMachinesTitle: "No machines yet",
   noMachinesMessage: "Add a machine first. Its holidays and extra shifts then go here.",
   progress: "Updating intervals",
   closure: {
-    firstDay: "First day",
-    lastDay: "Last day",
     wholeDay: "Whole day",
     note: "Note",
     notePlaceholder: "Optional, such as “Public holiday”",

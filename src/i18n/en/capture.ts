@@ -14,14 +14,13 @@ export const captureTexts = {
     title: "Pieces",
     empty: "empty",
     possible: "{{pieces}} possible",
-    scrapTime: "{{minutes}} of run time",
+    scrapTime: "{{minutes}} of runtime",
     confirmTitle: "Is this count right?",
     confirmMessage: "{{limit}} You entered {{pieces}}.",
     confirm: "Save anyway",
     correct: "Change count",
   },
   product: {
-    label: "Product",
     none: "No product",
     option: "{{name}} · {{seconds}} s",
   },
@@ -35,7 +34,6 @@ export const captureTexts = {
     allExplained: "All explained",
     assign: "Add {{minutes}} to {{reason}}",
     fromBreakdown: "{{minutes}} from a breakdown",
-    inactive: "No longer in use",
     minutes: "Minutes",
     breakdown: "Breakdown at {{time}}",
     breakdownShare: "{{minutes}} of {{total}}",
@@ -51,9 +49,7 @@ export const captureTexts = {
   },
   blocked: {
     setupTitle: "Setup is not complete",
-    openSetup: "Open setup",
     notStartedTitle: "Too early to capture",
-    stoppedTitle: "Still stopped",
     openBreakdown: "Open breakdown",
   },
   menu: {

@@ -1,12 +1,6 @@
 export const dashboardTexts = {
-  cycle: "{{seconds}} s per piece",
-  setup: "Machine setup",
-  evaluation: "Evaluation",
-  actions: "Actions",
-  breakdown: "Breakdown",
   capture: "Capture",
   captureInterval: "Capture {{interval}}",
-  captureDue: "Capture {{dueCount}} due",
   oeeThisShift: "OEE this shift",
   scrapShare: "{{share}} of all pieces",
   shift: {
@@ -20,8 +14,6 @@ export const dashboardTexts = {
     minutesLeft: "Open · {{duration}} left",
     pieces: "{{good}} of {{possible}} pieces",
     loss: "{{reason}} {{minutes}}",
-    unexplained: "{{minutes}} without a reason",
-    plannedOff: "Not planned",
   },
   losses: {
     title: "Top losses",
@@ -43,7 +35,6 @@ export const dashboardTexts = {
   archived: {
     title: "This machine is archived",
     message: "It gets no new intervals. Its history stays.",
-    action: "Open archive",
   },
   older: {
     message_one: "{{count}} interval from more than a week ago is still due.",
@@ -66,13 +57,9 @@ export const dashboardTexts = {
     oee: "OEE {{value}}",
     noteCount_one: "{{count}} note",
     noteCount_other: "{{count}} notes",
-    breakdownCount_one: "{{count}} breakdown",
-    breakdownCount_other: "{{count}} breakdowns",
     uncapturedCount: "{{uncapturedCount}} not captured",
-    stillStopped: "Still stopped",
     uncaptured: "Not captured",
     notes: "Notes",
-    breakdowns: "Breakdowns",
     nothingToReport: "No notes, no breakdowns, and everything is captured.",
     openShift: "Open this shift",
   },

@@ -1,16 +1,13 @@
 export const evaluationTexts = {
   title: "Evaluation",
   view: { label: "View", trend: "Trend", overview: "Overview", pareto: "Pareto" },
-  period: "Period",
   periodKind: { day: "Day", week: "Week", month: "Month", year: "Year" },
   previousPeriod: "Previous period",
   nextPeriod: "Next period",
   chooseDate: "Go to date",
   weekNumber: "Week {{number}}",
-  product: "Product",
   allProducts: "All products",
   archived: "Archived",
-  inactive: "Inactive",
   valueBefore: {
     day: "{{value}} the day before",
     week: "{{value}} the week before",
@@ -33,15 +30,14 @@ export const evaluationTexts = {
     pieces: "pcs",
     near: "Near",
     below: "Below",
-    noProduction: "No production",
   },
   state: {
     due: "Not captured",
     open: "Still to come",
-    plannedOff: "Not planned",
+    plannedOff: "No production",
     noShift: "No shift",
     filteredOut: "Not in filter",
-    unreadable: "Unreadable",
+    unreadable: "Damaged",
   },
   stateExplanation: {
     due: "These intervals have ended, but nobody has captured them yet.",
@@ -49,7 +45,7 @@ export const evaluationTexts = {
     plannedOff: "No production was planned, so this time does not count towards OEE.",
     noShift: "No shift was scheduled for this time.",
     filteredOut: "Nothing here belongs to the chosen shift or product.",
-    unreadable: "The data stored for this time cannot be read.",
+    unreadable: "The data stored for this time is damaged.",
   },
   bucket: {
     previous: "Previous bar",
@@ -67,12 +63,11 @@ export const evaluationTexts = {
   },
   noMachines: {
     title: "Nothing to evaluate yet",
-    message: "Add a machine and capture an interval to see its OEE and its largest losses here.",
-    action: "Add machine",
+    message: "Add a machine and capture an interval to see its OEE and its top losses here.",
   },
-  unreadableDays_one: "The data of {{days}} cannot be read and is left out of these figures.",
+  unreadableDays_one: "The data of {{days}} is damaged and left out of these figures.",
   unreadableDays_other:
-    "The data of {{count}} days cannot be read and is left out of these figures: {{days}}.",
+    "The data of {{count}} days is damaged and left out of these figures: {{days}}.",
   pareto: {
     title: "Loss minutes by reason",
     summary_one: "{{count}} reason causes {{share}} of {{duration}}",
@@ -86,8 +81,7 @@ export const evaluationTexts = {
     cumulative: "Cumulative",
     entry: "{{name}}, {{minutes}}, {{share}} cumulative",
     unexplained: "{{duration}} lost without a reason",
-    unknownReason: "Unknown reason",
-    emptyTitle: "No losses recorded in this period",
+    emptyTitle: "No losses in this period",
     emptyMessage: "Loss minutes and breakdowns are ranked here by their reason.",
   },
   reason: {
@@ -101,13 +95,8 @@ export const evaluationTexts = {
       year: "Loss minutes per month",
     },
     showBreakdowns: "Show breakdowns",
-    actions: "Actions",
     noActions: "No action addresses this reason yet.",
-    createAction: "Create action",
   },
-  breakdowns: "Breakdowns",
-  breakdownCount_one: "{{count}} breakdown",
-  breakdownCount_other: "{{count}} breakdowns",
   reliability: {
     title: "Reliability",
     explanation: "How often the machine failed in this period and how long it took to run again.",

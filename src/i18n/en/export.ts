@@ -3,7 +3,6 @@ export const exportTexts = {
   subtitle: "For Excel, LibreOffice and other tools",
   selection: "What to export",
   archivedMachine: "{{name}} (archived)",
-  period: "Period",
   presets: {
     today: "Today",
     thisWeek: "This week",
@@ -13,8 +12,6 @@ export const exportTexts = {
     thisYear: "This year",
     everything: "Everything",
   },
-  firstDay: "First day",
-  lastDay: "Last day",
   start: "Create files",
   changeSelection: "Change selection",
   running: "Creating the files",
@@ -48,7 +45,7 @@ export const exportTexts = {
   empty: {
     title: "Nothing to export yet",
     message: "Add a machine and capture its first interval. Its figures can then go to Excel.",
-    action: "Go to machines",
+    action: "Go to the machines",
   },
   tables: {
     intervals: {
@@ -111,13 +108,7 @@ export const exportTexts = {
   },
   values: {
     capture: "Capture",
-    breakdown: "Breakdown",
     ongoing: "Ongoing",
     ended: "Ended",
-    open: "Open",
-    in_progress: "In progress",
-    done: "Done",
-    verified: "Verified",
-    ineffective: "Ineffective",
   },
 } as const;

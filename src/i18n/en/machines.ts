@@ -1,5 +1,4 @@
 export const machinesTexts = {
-  add: "Add machine",
   captureDue: "Capture {{dueCount}} due",
   empty: {
     title: "Add your first machine",
@@ -16,11 +15,10 @@ export const machinesTexts = {
     stopped: "Stopped",
     stoppedFor: "Stopped {{duration}}",
     noShiftNow: "No shift now",
-    noProduction: "No production",
     nextShift: "{{shiftName}} at {{time}}",
     dayUnavailable: "Today’s data is not available",
     topLoss: "Top loss: {{reasonName}}",
-    noLosses: "No losses recorded",
+    noLosses: "No losses",
     yesterday: "Yesterday {{oee}}",
     nothingCaptured: "Nothing captured yet",
     due: "{{dueCount}} due",

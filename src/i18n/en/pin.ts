@@ -14,7 +14,6 @@ export const pinTexts = {
     backup: "Create a backup and save it outside this device.",
     reinstall: "Uninstall Taktlog and install it again.",
     restore: "Restore the backup. The PIN is now off.",
-    openBackup: "Create backup",
   },
   unreadable: {
     title: "The stored PIN is damaged",

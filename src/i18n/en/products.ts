@@ -8,7 +8,6 @@ export const productsTexts = {
     "This machine counts every piece at {{seconds}} s. Add products only if they run at different cycle times.",
   defaultCycle: "Intervals without a product use the machine’s {{seconds}} s per piece.",
   current: "Current",
-  inactive: "Inactive",
   deleteTitle: "Delete {{name}}?",
   deleteMessage: "It can no longer be chosen when capturing.",
   deleteUsedMessage:
@@ -24,10 +23,8 @@ export const productsTexts = {
       "For a real change in speed. Intervals that are already captured keep their cycle time and OEE.",
     fromDateHint: "For a value that was wrong. Captured intervals are recalculated.",
     withoutProductHint: "Intervals with a product keep that product’s cycle time.",
-    firstDay: "First day",
     calculating: "Calculating",
     saving: "Updating intervals",
-    intervalCount: "Intervals",
     oeeBefore: "OEE before",
     oeeAfter: "OEE after",
     noIntervals: "No captured interval changes from this day on.",

@@ -73,7 +73,6 @@ export const setupTexts = {
     },
     colour: "Colour",
     colourNumber: "Colour {{number}}",
-    inactive: "Inactive",
     inactiveHint: "Kept for history",
     reactivate: "Reactivate",
     deactivated: "“{{name}}” has data, so it stays as inactive",

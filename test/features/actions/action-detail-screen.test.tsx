@@ -87,7 +87,7 @@ test("an open action shows the present loss and the rate that would verify it", 
   await renderApp({ services, url: ACTION_URL });
 
   expect(await screen.findByLabelText("Last 14 days, 6.0 min/h, 8 h captured")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Goal, 4.8 min/h, 20% less")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Target, 4.8 min/h, 20% less")).toBeOnTheScreen();
 });
 
 describe("the form", () => {

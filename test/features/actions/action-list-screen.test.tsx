@@ -83,7 +83,7 @@ describe("on a phone", () => {
 
     await pressControl("New action");
     fireEvent.changeText(screen.getByLabelText("Title"), "Preheat the tool");
-    fireEvent(screen.getByLabelText("Reason"), "valueChange", "startup");
+    fireEvent(screen.getByLabelText("Loss reason"), "valueChange", "startup");
     await pressControl("Save");
 
     expect(

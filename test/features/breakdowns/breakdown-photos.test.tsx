@@ -96,7 +96,7 @@ test("the hint for a denied permission opens the system settings", async () => {
   services.photoPicker.result = { status: "denied" };
   await pressButton("Library");
 
-  await pressButton("Open settings");
+  await pressButton("System settings");
 
   expect(services.device.systemSettingsOpenCount).toBe(1);
 });
