@@ -39,6 +39,8 @@ export function PhotoImage({ fileUri, size }: PhotoImageProps): ReactElement {
   return (
     <View style={frameStyle}>
       <Image
+        // The enclosing control has the label.
+        alt=""
         source={{ uri: fileUri }}
         recyclingKey={fileUri}
         contentFit="cover"

@@ -22,7 +22,7 @@ const MIN_ROW_HEIGHT = touchTargets.regular;
 const NAME_WIDTH = 104;
 /** In a narrower grid, each name lies above its cells. */
 const MIN_SIDE_NAME_GRID_WIDTH = 480;
-const MIN_CELL_TARGET_WIDTH = 40;
+const MIN_CELL_TARGET_WIDTH = 44;
 const MIN_FILL_HEIGHT = 3;
 const BASELINE_OFFSET = spacing.xs;
 
