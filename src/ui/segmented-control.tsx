@@ -13,6 +13,8 @@ interface SegmentedControlProps<Value extends OptionValue> {
   readonly options: readonly Option<Value>[];
   readonly value: Value | null;
   readonly onChange: (value: Value) => void;
+  /** For a control in a row. Yoga stretches a control with growing segments across the whole row. */
+  readonly isContentSized?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function SegmentedControl<Value extends OptionValue>({
   options,
   value,
   onChange,
+  isContentSized = false,
   style,
 }: SegmentedControlProps<Value>) {
   const { colors, scheme } = useTheme();
@@ -46,7 +49,7 @@ export function SegmentedControl<Value extends OptionValue>({
             aria-checked={isSelected}
             feedback="fade"
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !isContentSized && styles.growing]}
           >
             <View
               style={[styles.thumb, isPhone && styles.compactThumb, isSelected && selectedSurface]}
@@ -71,8 +74,8 @@ const styles = StyleSheet.create({
   track: { flexDirection: "row", paddingHorizontal: spacing.xs, borderRadius: radii.control },
   // A border on the track itself would make the control higher than the buttons beside it.
   outline: { ...StyleSheet.absoluteFill, borderWidth: 1, borderRadius: radii.control },
+  growing: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: touchTargets.regular,
     minWidth: touchTargets.regular,

@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  // With flexGrow, Yoga would stretch the whole row across a header that it shares with buttons.
+  texts: { flexShrink: 1, marginRight: "auto" },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xs,
     padding: spacing.xs,

@@ -20,6 +20,9 @@ import { useSubmit } from "@/ui/use-submit";
 import { BreakdownFailureNotice } from "./breakdown-failure-notice";
 import { getBreakdownEditHref } from "./breakdown-hrefs";
 
+// Without a flexBasis, Yoga gives a row with a growing button the whole width.
+const EDIT_ROW_BASIS = 208;
+
 interface BreakdownActionsProps {
   readonly breakdown: Breakdown;
   readonly onDeletingChange: (isDeleting: boolean) => void;
@@ -69,7 +72,7 @@ export function BreakdownActions({
           isExpanded
           onPress={() => router.push({ pathname: "/actions/new", params: { machineId, reasonId } })}
         />
-        <Row gap="sm" style={{ flexGrow: 1 }}>
+        <Row gap="sm" style={{ flexGrow: 1, flexBasis: EDIT_ROW_BASIS }}>
           <Button
             label={t("common.edit")}
             icon={PencilEdit02Icon}

@@ -69,6 +69,7 @@ export function EvaluationFrame({
       ]}
       value={selection.view}
       onChange={(view) => updateSelection({ view })}
+      isContentSized
     />
   );
   const periodControls = (

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import {
   containsDay,
@@ -21,7 +21,9 @@ import { useDisplayContext } from "./use-display-context";
 
 // Keeps the arrows in place while the label changes.
 const STEPPER_WIDTH = 288;
-const MIN_STEPPER_WIDTH = 240;
+// Without a flexBasis, Yoga gives each growing half the whole width and always wraps the row.
+const KIND_CONTROL_BASIS = 280;
+const NAVIGATION_BASIS = 328;
 
 interface PeriodControlsProps {
   readonly selection: Selection;
@@ -36,6 +38,7 @@ export function PeriodControls({
   isExpanded,
 }: PeriodControlsProps): ReactElement {
   const { t, format } = useDisplayContext();
+  const { fontScale } = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { period, day } = selection;
   const isCurrent = containsDay(period, today);
@@ -55,9 +58,13 @@ export function PeriodControls({
         }))}
         value={period.kind}
         onChange={(periodKind) => updateSelection({ periodKind })}
-        style={isExpanded && styles.growing}
+        isContentSized={!isExpanded}
+        style={isExpanded && [styles.growing, { flexBasis: KIND_CONTROL_BASIS * fontScale }]}
       />
-      <Row gap="sm" style={[styles.controls, isExpanded && styles.growing]}>
+      <Row
+        gap="sm"
+        style={isExpanded && [styles.growing, { flexBasis: NAVIGATION_BASIS * fontScale }]}
+      >
         <PeriodStepper
           label={formatPeriod(period, format)}
           previousLabel={t("evaluation.previousPeriod")}
@@ -67,7 +74,7 @@ export function PeriodControls({
           onPrevious={() => selectPeriod(getPreviousPeriod(period))}
           onNext={() => selectPeriod(getNextPeriod(period))}
           onLabelPress={() => setIsPickerOpen(true)}
-          style={[styles.stepper, { width: isExpanded ? MIN_STEPPER_WIDTH : STEPPER_WIDTH }]}
+          style={isExpanded ? styles.expandedStepper : { width: STEPPER_WIDTH }}
         />
         <Button
           label={t("common.today")}
@@ -90,6 +97,6 @@ export function PeriodControls({
 
 const styles = StyleSheet.create({
   controls: { flexShrink: 1 },
-  growing: { flexGrow: 1 },
-  stepper: { flexGrow: 1, flexShrink: 1 },
+  growing: { flexGrow: 1, flexShrink: 1 },
+  expandedStepper: { flex: 1 },
 });
