@@ -8,6 +8,7 @@ import type { Failure } from "@/domain/failure";
 import { useFormat } from "@/i18n/use-format";
 import { spacing } from "@/theme/tokens";
 import { useLayout } from "@/theme/use-layout";
+import { useSafeAreaHeight } from "@/theme/use-safe-area-height";
 import { Card } from "@/ui/card";
 import { EmptyState } from "@/ui/empty-state";
 import { ScrollPane } from "@/ui/scroll-pane";
@@ -46,7 +47,8 @@ interface CaptureBodyProps {
 
 /** Tells whether the figures stay in place while a part scrolls. In a low window, all scrolls. */
 export function useIsCaptureBodyFixed(): boolean {
-  const { isPhone, hasTwoPanes, height } = useLayout();
+  const { isPhone, hasTwoPanes } = useLayout();
+  const height = useSafeAreaHeight();
   return isPhone || height >= (hasTwoPanes ? MIN_TWO_PANE_HEIGHT : MIN_STACKED_HEIGHT);
 }
 

@@ -13,6 +13,7 @@ import type { ShiftReference } from "@/store/shift-search";
 import { useMachine, useMachineState, useNowMs } from "@/store/store-hooks";
 import { useQuery } from "@/store/use-query";
 import { useLayout } from "@/theme/use-layout";
+import { useSafeAreaHeight } from "@/theme/use-safe-area-height";
 import { IconButton } from "@/ui/icon-button";
 import { Screen } from "@/ui/screen";
 import { SkeletonCard, SkeletonGroup } from "@/ui/skeleton";
@@ -53,7 +54,8 @@ interface MachineDashboardProps {
 
 function MachineDashboard({ machine, selection }: MachineDashboardProps): ReactElement {
   const { t } = useTranslation();
-  const { hasTwoPanes, height } = useLayout();
+  const { hasTwoPanes } = useLayout();
+  const height = useSafeAreaHeight();
   const subtitle = useSubtitle(machine);
   const query = useQuery(readDashboard, { machineId: machine.id, selection }, useNowMs());
   // The shift stepper stays in place while the next shift loads.
