@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -14,6 +14,7 @@ import { Backdrop } from "./backdrop";
 import { Divider } from "./divider";
 import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
+import { SheetScrollView } from "./sheet-scroll-view";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 import { useConfirmDiscard } from "./use-confirm";
@@ -137,12 +138,9 @@ function SheetPanel({
                 </Row>
                 {header !== undefined && <View style={styles.header}>{header}</View>}
                 <Divider />
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={!isFlush && styles.paddedContent}
-                >
+                <SheetScrollView contentStyle={!isFlush && styles.paddedContent}>
                   {children}
-                </ScrollView>
+                </SheetScrollView>
                 {footer !== undefined && (
                   <Row
                     gap="sm"
