@@ -15,6 +15,13 @@ interface DayPickerProps {
   readonly onSelect: (day: string) => void;
 }
 
+/** The iOS wheel shows the nearest allowed date but reports no change, so Done would return `date`. */
+function clampDate(date: Date, minimumDate?: Date, maximumDate?: Date): Date {
+  if (minimumDate !== undefined && date < minimumDate) return minimumDate;
+  if (maximumDate !== undefined && date > maximumDate) return maximumDate;
+  return date;
+}
+
 export function DayPicker({
   isOpen,
   onClose,
@@ -27,6 +34,10 @@ export function DayPicker({
   const { DateTimePicker, clock } = useServices();
   if (!isOpen) return null;
 
+  const initialDate = value === null ? new Date(clock.getNowMs()) : parseISO(value);
+  const minimumDate = minDay === undefined ? undefined : parseISO(minDay);
+  const maximumDate = maxDay === undefined ? undefined : parseISO(`${maxDay}T23:59:59`);
+
   function handleConfirm(date: Date) {
     onClose();
     onSelect(lightFormat(date, "yyyy-MM-dd"));
@@ -36,9 +47,9 @@ export function DayPicker({
     <DateTimePicker
       mode="date"
       title={title}
-      value={value === null ? new Date(clock.getNowMs()) : parseISO(value)}
-      minimumDate={minDay === undefined ? undefined : parseISO(minDay)}
-      maximumDate={maxDay === undefined ? undefined : parseISO(`${maxDay}T23:59:59`)}
+      value={clampDate(initialDate, minimumDate, maximumDate)}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
       onConfirm={handleConfirm}
       onCancel={onClose}
     />
