@@ -1,7 +1,11 @@
 import type { Failure } from "@/domain/failure";
 
-/** SQLite, POSIX, Foundation and IndexedDB each report a full disk in their own words. */
-const STORAGE_FULL_PATTERN = /SQLITE_FULL|disk is full|ENOSPC|no space|enough space|quota/i;
+/**
+ * SQLite, POSIX, Foundation and IndexedDB each report a full disk in their own words. SQLite's
+ * code 4874 (SQLITE_IOERR_SHMSIZE) means that the index of the write-ahead log could not grow.
+ */
+const STORAGE_FULL_PATTERN =
+  /SQLITE_FULL|disk is full|code:? 4874|ENOSPC|no space|enough space|out of space|quota/i;
 
 /** Ends a command from inside the storage layer with a failure that the screen can name. */
 export class StorageError extends Error {

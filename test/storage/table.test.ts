@@ -91,6 +91,8 @@ test.each([
   ["database or disk is full (code 13 SQLITE_FULL)", "storageFull"],
   ["write failed: ENOSPC (No space left on device)", "storageFull"],
   ["The file couldn’t be saved because there isn’t enough space.", "storageFull"],
+  ["You can’t save the file “a.tmp” because the volume “Data” is out of space.", "storageFull"],
+  ["disk I/O error (code 4874 SQLITE_IOERR_SHMSIZE)", "storageFull"],
   ["disk I/O error (code 10 SQLITE_IOERR)", "storageFailed"],
 ])("toFailure maps %j to %s", (message, code) => {
   expect(toFailure(new Error(message))).toMatchObject({ code });

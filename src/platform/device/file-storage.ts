@@ -1,8 +1,17 @@
-import { Directory, File, FileMode } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 import type { FileEntry, FileReader, FileStorage, FileWriter } from "@/storage/file-storage";
 
 import { deleteIfExists, reserveTemporaryFile } from "./temporary-files";
+
+const MIN_AVAILABLE_BYTES = 50_000_000;
+
+/** iOS translates its file errors, so only the available space identifies a full disk. */
+function toWriteError(error: unknown): unknown {
+  const availableBytes = Paths.availableDiskSpace;
+  if (availableBytes >= MIN_AVAILABLE_BYTES) return error;
+  return new Error(`ENOSPC: availableDiskSpace is ${availableBytes} bytes`, { cause: error });
+}
 
 async function moveFile(source: File, target: File): Promise<void> {
   target.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -25,8 +34,9 @@ export async function copyToTemporaryFile(source: File): Promise<File> {
     await source.copy(temporaryFile);
     return temporaryFile;
   } catch (error) {
+    const writeError = toWriteError(error);
     deleteIfExists(temporaryFile);
-    throw error;
+    throw writeError;
   }
 }
 
@@ -41,10 +51,11 @@ function openFileWriter(target: File): FileWriter {
       try {
         handle.writeBytes(bytes);
       } catch (error) {
+        const writeError = toWriteError(error);
         if (isOpen) handle.close();
         isOpen = false;
         deleteIfExists(temporaryFile);
-        throw error;
+        throw writeError;
       }
     },
     async close() {

@@ -75,6 +75,20 @@ test("copyFrom removes its temporary file if the move fails", async () => {
   expect(listFileUris(Paths.cache)).toEqual([sourceUri]);
 });
 
+test.each([
+  { availableBytes: 4096, expectedMessage: "ENOSPC" },
+  { availableBytes: 500_000_000, expectedMessage: "Fehler beim Kopieren" },
+])(
+  "copyFrom with $availableBytes available bytes reports a translated error as $expectedMessage",
+  async ({ availableBytes, expectedMessage }) => {
+    const sourceUri = writeTextFile(`${Paths.cache.uri}source.jpg`, "photo");
+    jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(availableBytes);
+    jest.spyOn(File.prototype, "copy").mockRejectedValue(new Error("Fehler beim Kopieren"));
+
+    await expect(files.copyFrom(sourceUri, "a.jpg")).rejects.toThrow(expectedMessage);
+  },
+);
+
 test("move creates the target directory and removes the source", async () => {
   writeTextFile(files.getUri("a.jpg"), "photo");
 
