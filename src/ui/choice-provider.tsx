@@ -15,6 +15,8 @@ interface ChoiceRequest<Value extends string> {
   readonly message?: string;
   readonly choices: readonly Choice<Value>[];
   readonly cancelLabel?: string;
+  /** Aborting it closes the dialog, as if the user had cancelled. */
+  readonly signal?: AbortSignal;
 }
 
 /** Resolves with the chosen value, or with `null` if the user cancels. */
@@ -33,21 +35,20 @@ export function ChoiceProvider({ children }: { readonly children: ReactNode }) {
   const requestChoice: RequestChoice = (request) =>
     new Promise((resolvePromise) => {
       const resolve = (value: string | null) => {
+        setQueue((requests) => requests.filter((pending) => pending.resolve !== resolve));
         const choice = request.choices.find((candidate) => candidate.value === value);
         resolvePromise(choice?.value ?? null);
       };
+      request.signal?.addEventListener("abort", () => resolve(null));
       setQueue((requests) => [...requests, { ...request, resolve }]);
     });
-
-  function answerRequest(value: string | null) {
-    setQueue((requests) => requests.filter((request) => request !== currentRequest));
-    currentRequest?.resolve(value);
-  }
 
   return (
     <ChoiceContext value={requestChoice}>
       {children}
-      {currentRequest && <ChoiceDialog request={currentRequest} onAnswer={answerRequest} />}
+      {currentRequest && (
+        <ChoiceDialog request={currentRequest} onAnswer={currentRequest.resolve} />
+      )}
     </ChoiceContext>
   );
 }

@@ -9,6 +9,8 @@ import {
 import { useTheme } from "@/theme/theme-provider";
 import { opacities } from "@/theme/tokens";
 
+import { useFocusGuard } from "./use-focus-guard";
+
 interface TouchableProps extends Omit<PressableProps, "style" | "disabled"> {
   readonly label: string;
   readonly role?: Role;
@@ -25,9 +27,12 @@ export function Touchable({
   isDisabled = false,
   feedback = "highlight",
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps) {
   const { colors } = useTheme();
+  // The second tap of a double tap must not open a screen twice or close two.
+  const runIfFocused = useFocusGuard();
   const pressedStyle =
     feedback === "fade" ? { opacity: opacities.pressed } : { backgroundColor: colors.border };
   return (
@@ -36,6 +41,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={isDisabled}
+      onPress={(event) => runIfFocused(() => onPress?.(event))}
       style={({ pressed }) => [
         style,
         pressed && pressedStyle,

@@ -8,29 +8,31 @@ interface ConfirmRequest {
   readonly confirmLabel: string;
   readonly cancelLabel?: string;
   readonly isDestructive?: boolean;
+  readonly signal?: AbortSignal;
 }
 
 export function useConfirm(): (request: ConfirmRequest) => Promise<boolean> {
   const requestChoice = useChoice();
-  return async ({ confirmLabel, isDestructive, ...texts }) => {
+  return async ({ confirmLabel, isDestructive, ...request }) => {
     const variant = isDestructive ? "destructive" : "filled";
     const choice = await requestChoice({
-      ...texts,
+      ...request,
       choices: [{ value: "confirm", label: confirmLabel, variant }],
     });
     return choice === "confirm";
   };
 }
 
-export function useConfirmDiscard(): () => Promise<boolean> {
+export function useConfirmDiscard(): (signal?: AbortSignal) => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  return () =>
+  return (signal) =>
     confirm({
       title: t("common.discard.title"),
       message: t("common.discard.message"),
       confirmLabel: t("common.discard.confirm"),
       cancelLabel: t("common.discard.cancel"),
       isDestructive: true,
+      signal,
     });
 }

@@ -134,7 +134,7 @@ export function CaptureForm({ source, isPlantQueue }: CaptureFormProps): ReactEl
           icon={isPhone ? undefined : Tick02Icon}
           isExpanded={isPhone}
           isDisabled={isSaving}
-          onPress={() => save(() => showInterval(nextInterval))}
+          onPress={() => save(() => leave(() => showInterval(nextInterval)))}
         />
       )}
     </>

@@ -8,6 +8,7 @@ import { Screen } from "@/ui/screen";
 import { navigateBack } from "@/ui/screen-header";
 import { Text } from "@/ui/text";
 import { useToast } from "@/ui/toast";
+import { useFocusGuard } from "@/ui/use-focus-guard";
 import { useHaptic } from "@/ui/use-haptic";
 
 import { PinPad } from "./pin-pad";
@@ -18,6 +19,7 @@ export function NewPinScreen({ onCancel }: { readonly onCancel: () => void }): R
   const store = useAppStore();
   const showToast = useToast();
   const playHaptic = useHaptic();
+  const runIfFocused = useFocusGuard();
   const { describeFailure } = useFailureText();
   const [firstPin, setFirstPin] = useState<string>();
   const [error, setError] = useState<string>();
@@ -45,7 +47,7 @@ export function NewPinScreen({ onCancel }: { readonly onCancel: () => void }): R
       return;
     }
     showToast(t("pin.choose.saved"));
-    navigateBack();
+    runIfFocused(navigateBack);
   }
 
   return (

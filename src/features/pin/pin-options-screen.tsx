@@ -16,6 +16,7 @@ import { Screen } from "@/ui/screen";
 import { navigateBack } from "@/ui/screen-header";
 import { useToast } from "@/ui/toast";
 import { useConfirm } from "@/ui/use-confirm";
+import { useFocusGuard } from "@/ui/use-focus-guard";
 import { useHaptic } from "@/ui/use-haptic";
 import { useSubmit } from "@/ui/use-submit";
 
@@ -27,6 +28,7 @@ export function PinOptionsScreen({ onChange }: { readonly onChange: () => void }
   const confirm = useConfirm();
   const showToast = useToast();
   const playHaptic = useHaptic();
+  const runIfFocused = useFocusGuard();
   const { describeFailure } = useFailureText();
   const [failure, setFailure] = useState<Failure>();
 
@@ -45,7 +47,7 @@ export function PinOptionsScreen({ onChange }: { readonly onChange: () => void }
       return;
     }
     showToast(t("pin.manage.removed"));
-    navigateBack();
+    runIfFocused(navigateBack);
   });
 
   return (

@@ -6,6 +6,7 @@ import { useTheme } from "@/theme/theme-provider";
 import { radii } from "@/theme/tokens";
 import { useLayout } from "@/theme/use-layout";
 
+import { useFocusGuard } from "../use-focus-guard";
 import type { ChartScene, ChartTarget, Size } from "./chart-scene";
 import { ChartShape } from "./chart-shape";
 
@@ -59,6 +60,7 @@ interface TargetAreaProps {
 
 function TargetArea({ target, onPress }: TargetAreaProps): ReactElement {
   const { colors } = useTheme();
+  const runIfFocused = useFocusGuard();
   const { key, label, x, y, width, height } = target;
   const areaStyle = [styles.target, { left: x, top: y, width, height }];
   if (onPress === undefined) {
@@ -69,7 +71,7 @@ function TargetArea({ target, onPress }: TargetAreaProps): ReactElement {
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress(key)}
+      onPress={() => runIfFocused(() => onPress(key))}
       style={({ pressed }) => [areaStyle, pressed && pressedStyle]}
     />
   );
