@@ -9,7 +9,7 @@ import { MANIFEST_PATH } from "./backup-layout";
 import type { Guard } from "./record-guards";
 
 /** Parsed JSON can take 50 times the memory of its text. A stored value has at most 1.5 MiB. */
-const MAX_JSON_LENGTH = 2_000_000;
+export const MAX_JSON_LENGTH = 2_000_000;
 const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
 const UNSAFE_PATH_PATTERN = /^\/|^[A-Za-z]:|(^|\/)\.\.(\/|$)/;
 /** Directory entries, and the files that macOS and Windows add. */

@@ -17,7 +17,7 @@ export function getActionsPath(machineId: string): string {
   return `data/machines/${machineId}/actions.json`;
 }
 
-/** JSON Lines with one day record per line, so that no single parse needs much memory. */
+/** JSON Lines with one packed day record per line, so that no single parse needs much memory. */
 export function getMonthPath(machineId: string, month: string): string {
   return `data/machines/${machineId}/${month}.jsonl`;
 }

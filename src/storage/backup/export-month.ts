@@ -9,6 +9,7 @@ import { getPhotoPath } from "../photo-paths";
 import { decodeText } from "../table";
 import type { BackupJob, BackupTally } from "./backup-job";
 import { getMonthPath } from "./backup-layout";
+import { packDayRecord } from "./packed-day";
 import { createDayRecordGuard } from "./record-guards";
 
 /** Bypasses the repository's cache, which would otherwise fill up with old records. */
@@ -94,7 +95,7 @@ export async function exportMonth(
     records.push({ ...record, lossEntries, breakdowns });
     tallyRecord(job.tally, record);
   }
-  const text = records.map((record) => `${JSON.stringify(record)}\n`).join("");
+  const text = records.map((record) => `${packDayRecord(record)}\n`).join("");
   await job.zip.addDeflated(getMonthPath(target.machineId, target.month), text);
   return records;
 }

@@ -14,6 +14,7 @@ import { createEntryError } from "./backup-errors";
 import type { PlantData, ProgressReporter } from "./backup-job";
 import * as layout from "./backup-layout";
 import type { InspectedBackup } from "./inspect-backup";
+import { unpackDayRecord } from "./packed-day";
 import * as guards from "./record-guards";
 
 // Shift, product and closure ids in history are not checked: a record outlives what they name.
@@ -82,7 +83,7 @@ async function readMonth(
   const lines = text === "" ? [] : text.split("\n", MAX_MONTH_DAY_COUNT + 1);
   const records: DayRecord[] = [];
   for (const line of lines) {
-    const record = parseJson(line);
+    const record = unpackDayRecord(parseJson(line));
     const isValid =
       isDayRecord(record) &&
       getMonth(record.productionDay) === month &&

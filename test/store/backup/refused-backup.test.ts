@@ -102,9 +102,9 @@ const CASES: [string, () => Uint8Array, Failure][] = [
     { code: "backupEntryMissing", path: DECEMBER_PHOTO_URI },
   ],
   ["invalid JSON", editJanuary("{", "{{"), INVALID_JANUARY],
-  ["a negative piece count", editJanuary('"goodPcs":135', '"goodPcs":-1'), INVALID_JANUARY],
-  ["an unknown reason", editJanuary('"reasonId":"changeover"', '"reasonId":"x"'), INVALID_JANUARY],
-  ["an unknown interval", editJanuary('"intervalId":"', '"intervalId":"x'), INVALID_JANUARY],
+  ["a negative piece count", editJanuary(",135,", ",-1,"), INVALID_JANUARY],
+  ["an unknown reason", editJanuary('"changeover"', '"x"'), INVALID_JANUARY],
+  ["an unknown interval", editJanuary('"intervalId":[0', '"intervalId":[8'), INVALID_JANUARY],
   ["a record of another machine", editJanuary('"press-1"', '"saw-2"'), INVALID_JANUARY],
   ["a photoUri outside the directory", editJanuary('"photos/', '"photos/../'), INVALID_JANUARY],
   [
