@@ -1,3 +1,4 @@
+import { RECENT_DAY_COUNT } from "@/domain/limits";
 import { parseKey } from "@/domain/storage-keys";
 import { addDays, toLocalDay } from "@/domain/time";
 import type { Services } from "@/platform/services";
@@ -48,7 +49,7 @@ export function suspendReads(services: Services): Services {
 /** Start-up reads the setup and the last days. Screens and background work read the other keys. */
 function isHistoryKey(key: string, today: string): boolean {
   const { kind, period } = parseKey(key);
-  if (kind === "day" && period !== undefined) return period < addDays(today, -2);
+  if (kind === "day" && period !== undefined) return period < addDays(today, -RECENT_DAY_COUNT);
   return kind === "actions" || period !== undefined;
 }
 
@@ -81,10 +82,10 @@ export function rejectHistoryReads(services: Services): Services {
 
 /** An effect of the root layout throws, which shows the crash screen. */
 export function crashRendering(services: Services): Services {
-  function setKeepAwake(): never {
+  function setColorScheme(): never {
     throw new Error('Exception from the scenario "crash"');
   }
-  return { ...services, device: { ...services.device, setKeepAwake } };
+  return { ...services, device: { ...services.device, setColorScheme } };
 }
 
 /** A cache file stops at `SUSPEND_AFTER_BYTES`, so that an export stays in progress. */
