@@ -21,7 +21,7 @@ export const dashboardTexts: Translation<typeof english> = {
   losses: {
     title: "Größte Verluste",
     pareto: "Pareto",
-    empty: "Keine Verlustminuten in dieser Schicht.",
+    empty: "Keine Verluste in dieser Schicht erfasst.",
   },
   nextShift: {
     title: "Gerade läuft keine Schicht",

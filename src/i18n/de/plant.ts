@@ -7,7 +7,7 @@ export const plantTexts: Translation<typeof english> = {
   ofCapturedTime: "Bei {{duration}} Planzeit",
   intervals_one: "{{captured}} von {{count}} Intervall",
   intervals_other: "{{captured}} von {{count}} Intervallen",
-  nothingDue: "Noch nichts fällig",
+  nothingDue: "Heute nichts fällig",
   openActions: "Offene Maßnahmen",
   overdueCount: "{{count}} überfällig",
   measuredCount: "{{count}} in Messung",

@@ -18,7 +18,7 @@ export const dashboardTexts = {
   losses: {
     title: "Top losses",
     pareto: "Pareto",
-    empty: "No loss minutes in this shift.",
+    empty: "No losses recorded in this shift.",
   },
   nextShift: {
     title: "No shift is running",

@@ -4,7 +4,7 @@ export const plantTexts = {
   ofCapturedTime: "Of {{duration}} captured",
   intervals_one: "{{captured}} of {{count}} interval",
   intervals_other: "{{captured}} of {{count}} intervals",
-  nothingDue: "Nothing due yet",
+  nothingDue: "Nothing due today",
   openActions: "Open actions",
   overdueCount: "{{count}} overdue",
   measuredCount: "{{count}} being measured",
