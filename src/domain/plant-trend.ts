@@ -1,7 +1,7 @@
-import { groupBy } from "./collection";
 import type { Bucket, BucketState, Evaluation } from "./evaluation";
 import { HOUR_MS } from "./hour-spans";
 import { sumMachineTotals } from "./plant";
+import { sumTotals } from "./totals";
 
 /** A plant bucket takes the first of these states that any of its machines has. */
 const STATE_PRECEDENCE: readonly BucketState[] = [
@@ -13,18 +13,26 @@ const STATE_PRECEDENCE: readonly BucketState[] = [
   "filteredOut",
 ];
 
-function sumBuckets(buckets: readonly Bucket[]): Pick<Bucket, "totals" | "dueCount" | "state"> {
+/** Sums the buckets of each machine first, so that its performance is capped once. */
+function sumBuckets(
+  bucketsByMachine: readonly (readonly Bucket[])[],
+): Pick<Bucket, "totals" | "dueCount" | "state"> {
+  const buckets = bucketsByMachine.flat();
   const states = new Set(buckets.map(({ state }) => state));
+  const totalsByMachine = bucketsByMachine.map((machineBuckets) =>
+    sumTotals(machineBuckets.map(({ totals }) => totals)),
+  );
   return {
-    totals: sumMachineTotals(buckets.map(({ totals }) => totals)),
+    totals: sumMachineTotals(totalsByMachine),
     dueCount: buckets.reduce((sum, { dueCount }) => sum + dueCount, 0),
     state: STATE_PRECEDENCE.find((state) => states.has(state)) ?? "noShift",
   };
 }
 
 /** An interval cannot be divided, so hours that one machine's interval spans form one bucket. */
-function mergeHourBuckets(buckets: readonly Bucket[]): Bucket[] {
-  const spans = buckets
+function mergeHourBuckets(bucketsByMachine: readonly (readonly Bucket[])[]): Bucket[] {
+  const spans = bucketsByMachine
+    .flat()
     .flatMap((bucket) => {
       if (bucket.range.kind !== "hours") return [];
       const { startMs, hourCount } = bucket.range;
@@ -37,16 +45,16 @@ function mergeHourBuckets(buckets: readonly Bucket[]): Bucket[] {
   const mergedBuckets: Bucket[] = [];
   let startMs = firstMs;
   while (startMs < lastMs) {
-    const members: Bucket[] = [];
+    const members = new Set<Bucket>();
     let endMs = startMs + HOUR_MS;
     for (const span of spans) {
       if (span.startMs < startMs || span.startMs >= endMs) continue;
-      members.push(span.bucket);
+      members.add(span.bucket);
       endMs = Math.max(endMs, span.endMs);
     }
     const hourCount = (endMs - startMs) / HOUR_MS;
     mergedBuckets.push({
-      ...sumBuckets(members),
+      ...sumBuckets(bucketsByMachine.map((buckets) => buckets.filter((item) => members.has(item)))),
       key: String(startMs),
       columnIndex: (startMs - firstMs) / HOUR_MS,
       columnSpan: hourCount,
@@ -61,11 +69,12 @@ function mergeHourBuckets(buckets: readonly Bucket[]): Bucket[] {
 export function listPlantBuckets(evaluations: readonly Evaluation[]): Bucket[] {
   const [first] = evaluations;
   if (first === undefined) return [];
-  const buckets = evaluations.flatMap((evaluation) => evaluation.buckets);
-  if (first.period.kind === "day") return mergeHourBuckets(buckets);
-  const bucketsByKey = groupBy(buckets, ({ key }) => key);
-  return first.buckets.map((bucket) => ({
+  const bucketsByMachine = evaluations.map(({ buckets }) => buckets);
+  if (first.period.kind === "day") return mergeHourBuckets(bucketsByMachine);
+
+  // In a longer period, every machine has the same sub-periods at the same indexes.
+  return first.buckets.map((bucket, index) => ({
     ...bucket,
-    ...sumBuckets(bucketsByKey.get(bucket.key) ?? []),
+    ...sumBuckets(bucketsByMachine.map((buckets) => buckets.slice(index, index + 1))),
   }));
 }

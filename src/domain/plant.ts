@@ -53,16 +53,23 @@ export interface PlantLoss {
   readonly machineLosses: readonly MachineLoss[];
 }
 
+/** The target that the machines share, or else their weighted mean in whole percent. */
 function getPlantTargetPct(sumsList: readonly MachineTotals[]): number {
-  const hasCapturedTime = sumsList.some(({ totals }) => totals.plannedMin > 0);
+  const capturedSums = sumsList.filter(({ totals }) => totals.plannedMin > 0);
+  const includedSums = capturedSums.length > 0 ? capturedSums : sumsList;
+  const firstTargetPct = includedSums[0]?.machine.targetOeePct ?? DEFAULT_TARGET_OEE_PCT;
+  if (includedSums.every(({ machine }) => machine.targetOeePct === firstTargetPct)) {
+    return firstTargetPct;
+  }
+
   let weightedSum = 0;
   let totalWeight = 0;
-  for (const { machine, totals } of sumsList) {
-    const weight = hasCapturedTime ? totals.plannedMin : 1;
+  for (const { machine, totals } of includedSums) {
+    const weight = capturedSums.length > 0 ? totals.plannedMin : 1;
     weightedSum += machine.targetOeePct * weight;
     totalWeight += weight;
   }
-  return totalWeight === 0 ? DEFAULT_TARGET_OEE_PCT : Math.round(weightedSum / totalWeight);
+  return Math.round(weightedSum / totalWeight);
 }
 
 /** Sums `totalsByMachine` so that `calculateOee` of the result is the plant OEE. */

@@ -2,6 +2,8 @@ import * as Schema from "effect/Schema";
 
 import { type Breakdown, type Interval, type LossEntry, sumLossMin } from "./day-record";
 
+const ROUNDING_TOLERANCE_MIN = 1e-6;
+
 const BreakdownTotals = Schema.Struct({
   count: Schema.Number,
   /** Excludes an ongoing breakdown, as `durationMin` does. */
@@ -137,4 +139,12 @@ export function sumBreakdownTotals(
 /** The good pieces that the captured time yields at the target OEE. */
 export function getTargetPcs(totals: Totals, targetOeePct: number): number {
   return Math.round((totals.idealPcs * targetOeePct) / 100);
+}
+
+/**
+ * The unexplained minutes as every screen shows them. Rounding down means that assigning them never
+ * leaves less runtime than the pieces need.
+ */
+export function floorUnexplainedMin({ unexplainedMin }: Totals): number {
+  return Math.floor(unexplainedMin + ROUNDING_TOLERANCE_MIN);
 }

@@ -16,6 +16,8 @@ export interface NumberFormat {
   readonly formatPercent: (ratio: number | null, fractionDigits?: 0 | 1) => string;
   /** "74.6" for 0.746, for a figure whose unit is drawn separately. */
   readonly formatPercentValue: (ratio: number | null, fractionDigits?: 0 | 1) => string;
+  /** "75%" for 75 and "72.5%" for 72.5. */
+  readonly formatTargetPct: (targetPct: number) => string;
   /** "−33%" for -0.333. */
   readonly formatSignedPercent: (ratio: number | null, fractionDigits?: 0 | 1) => string;
   /** "+1.8 pts" for 0.018. */
@@ -102,6 +104,7 @@ export function createNumberFormat(language: Language): NumberFormat {
       ratio === null ? NO_VALUE : formatDecimal(ratio * 100, fractionDigits) + percentSuffix,
     formatPercentValue: (ratio, fractionDigits = 1) =>
       ratio === null ? NO_VALUE : formatDecimal(ratio * 100, fractionDigits),
+    formatTargetPct: (targetPct) => formatDigits(targetPct, 0, 1) + percentSuffix,
     formatSignedPercent: (ratio, fractionDigits = 0) =>
       ratio === null ? NO_VALUE : formatSigned(ratio * 100, fractionDigits) + percentSuffix,
     formatSignedPoints: (ratioDifference) =>

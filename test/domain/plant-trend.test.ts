@@ -41,6 +41,16 @@ test("the hours of a long interval form one bucket", async () => {
   expect(buckets.map(({ columnSpan }) => columnSpan)).toEqual([2, 2, 2, 2]);
 });
 
+test("a bucket of several hours sums a machine before it caps it", async () => {
+  const store = await startPlant({ intervalMin: 120 });
+  await captureInterval(store, `${TODAY} 06:00`, { goodPcs: 150 });
+  await captureInterval(store, `${TODAY} 07:00`, { goodPcs: 90 });
+
+  const [bucket] = await getBuckets(store, "day");
+
+  expect(bucket && calculateOee(bucket.totals).oee).toBe(1);
+});
+
 test("an hour between the shifts of two machines has no shift", async () => {
   const shifts = [buildShift({ id: "lathe-late", start: "15:00", end: "16:00" })];
 

@@ -10,11 +10,9 @@ import { type Breakdown, sumLossMin } from "@/domain/day-record";
 import type { Failure } from "@/domain/failure";
 import type { LossReason } from "@/domain/machine";
 import { calculateOee, type OeeFigures } from "@/domain/oee";
-import { EMPTY_TOTALS, getIntervalTotals, type Totals } from "@/domain/totals";
+import { EMPTY_TOTALS, floorUnexplainedMin, getIntervalTotals, type Totals } from "@/domain/totals";
 
 import { type CaptureDraft, toCaptureEntry } from "./capture-draft";
-
-const ROUNDING_TOLERANCE_MIN = 1e-6;
 
 export interface ReasonPreview {
   readonly reason: LossReason;
@@ -38,11 +36,6 @@ export interface CapturePreview {
   readonly unexplainedMin: number;
   readonly reasons: readonly ReasonPreview[];
   readonly breakdowns: readonly { readonly breakdown: Breakdown; readonly minutes: number }[];
-}
-
-/** Rounds down, so that assigning the minutes never leaves less runtime than the pieces need. */
-export function floorUnexplainedMin(totals: Totals): number {
-  return Math.floor(totals.unexplainedMin + ROUNDING_TOLERANCE_MIN);
 }
 
 /** An inactive reason is listed only where the interval uses it. */

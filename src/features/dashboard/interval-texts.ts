@@ -4,7 +4,7 @@ import type { LossReason } from "@/domain/machine";
 import { rankLosses } from "@/domain/pareto";
 import { MINUTE_MS } from "@/domain/time";
 import { toTimeRange } from "@/domain/time-range";
-import { floorUnexplainedMin } from "@/features/capture/capture-preview";
+import { floorUnexplainedMin } from "@/domain/totals";
 import type { Format } from "@/i18n/format";
 
 import type { IntervalSummary } from "./shift-summary";

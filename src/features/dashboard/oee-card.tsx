@@ -30,7 +30,7 @@ export function OeeCard({ summary, targetOeePct }: OeeCardProps): ReactElement {
   const format = useFormat();
   const { isPhone } = useLayout();
   const badge = getTargetBadge(figures.oee, targetOeePct, format) ?? {
-    label: t("common.target", { value: format.formatPercent(targetOeePct / 100, 0) }),
+    label: t("common.target", { value: format.formatTargetPct(targetOeePct) }),
   };
   const captured = totals.capturedCount;
   const count = captured + dueIntervals.length;

@@ -45,7 +45,7 @@ export function listOeeTiles(
     oee:
       previous && previousOee !== null
         ? t(`evaluation.valueBefore.${previous.kind}`, { value: format.formatPercent(previousOee) })
-        : t("common.target", { value: format.formatPercent(targetOeePct / 100, 0) }),
+        : t("common.target", { value: format.formatTargetPct(targetOeePct) }),
     availability: t("evaluation.stoppedTime", { duration: format.formatDuration(downMin) }),
     performance: t("evaluation.slowTime", {
       duration: format.formatDuration(performanceLossMin),

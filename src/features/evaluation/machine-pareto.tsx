@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import type { Evaluation } from "@/domain/evaluation";
+import { floorUnexplainedMin } from "@/domain/totals";
 import { useAppState } from "@/store/store-hooks";
 
 import { listParetoEntries, sumEntryMinutes } from "./pareto-entries";
@@ -23,7 +24,7 @@ export function MachinePareto({ machineId, evaluation }: MachineParetoProps): Re
     <>
       <ParetoView
         entries={entries}
-        unexplainedMin={evaluation.totals.unexplainedMin}
+        unexplainedMin={floorUnexplainedMin(evaluation.totals)}
         hint={display.t("evaluation.pareto.hint")}
         onSelect={setSelectedKey}
       />

@@ -32,7 +32,7 @@ export function ParetoRanking({
   const rows = entries.map((entry, index) => (
     <RankingRow key={entry.key} entry={entry} rank={index + 1} onSelect={onSelect} />
   ));
-  const unexplainedNotice = Math.round(unexplainedMin) > 0 && (
+  const unexplainedNotice = unexplainedMin > 0 && (
     <Notice
       isFlush
       tone="warning"

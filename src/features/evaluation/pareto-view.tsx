@@ -36,7 +36,7 @@ export function ParetoView({
 
   if (entries.length === 0) {
     const duration = format.formatDuration(unexplainedMin);
-    const hasUnexplainedLoss = Math.round(unexplainedMin) > 0;
+    const hasUnexplainedLoss = unexplainedMin > 0;
     const unexplained = hasUnexplainedLoss
       ? `${t("evaluation.pareto.unexplained", { duration })}. `
       : "";

@@ -77,7 +77,7 @@ export function formatBucket({ range }: Bucket, format: Format): string {
   const timeRange =
     first && last
       ? toTimeRange({ start: first.start, end: last.end })
-      : { startMs: range.startMs, endMs: range.startMs + HOUR_MS };
+      : { startMs: range.startMs, endMs: range.startMs + range.hourCount * HOUR_MS };
   return formatClockRange(timeRange, format);
 }
 

@@ -36,7 +36,7 @@ export function listTimeSplitSteps(
       color,
       isLoss,
       duration,
-      signedDuration: isLoss && Math.round(value) > 0 ? `− ${duration}` : duration,
+      signedDuration: isLoss && value > 0 ? `− ${duration}` : duration,
       ratio: value / plannedMin,
       offsetRatio: offsetMin / plannedMin,
     };

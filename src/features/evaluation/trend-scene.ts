@@ -111,7 +111,7 @@ function buildPieceBars(columns: readonly Column[], plot: Box, display: DisplayC
 /** The key of the target line lies above the plot, where no bar can cover it. */
 function buildTargetKey(plot: Box, targetOeePct: number, display: DisplayContext): Shape[] {
   const { t, format, colors } = display;
-  const text = t("common.target", { value: format.formatPercent(targetOeePct / 100, 0) });
+  const text = t("common.target", { value: format.formatTargetPct(targetOeePct) });
   const x = plot.x + plot.width - estimateTextWidth(text);
   const y = plot.y - spacing.md;
   const sample = {

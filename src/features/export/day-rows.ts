@@ -7,7 +7,9 @@ import {
   type LossEntry,
 } from "@/domain/day-record";
 import { calculateOee } from "@/domain/oee";
-import { toEpochMs, toInstant } from "@/domain/time";
+import { findStartInterval } from "@/domain/summary";
+import { toInstant } from "@/domain/time";
+import { sortByStart } from "@/domain/time-range";
 import { getIntervalTotals } from "@/domain/totals";
 
 import type { TableRow } from "./csv-columns";
@@ -86,16 +88,11 @@ export function buildLossRows(
 
 /** Shift and product are those of the interval in which the breakdown starts. */
 export function buildBreakdownRows(record: DayRecord, names: CsvNames): TableRow<"breakdowns">[] {
-  const breakdowns = [...record.breakdowns].sort(
-    (first, second) => toEpochMs(first.start) - toEpochMs(second.start),
-  );
-  return breakdowns.map((breakdown) => {
-    const { startMs, endMs } = getBreakdownRange(breakdown);
+  return sortByStart(record.breakdowns).map((breakdown) => {
+    const { endMs } = getBreakdownRange(breakdown);
     const isOngoing = breakdown.durationMin === null;
     const end = isOngoing ? undefined : toInstant(endMs);
-    const interval = record.intervals.find(
-      (candidate) => toEpochMs(candidate.end) > startMs && toEpochMs(candidate.start) <= startMs,
-    );
+    const interval = findStartInterval(record, breakdown);
     return {
       machine: names.machineName,
       productionDay: record.productionDay,

@@ -32,8 +32,5 @@ export function getFigureCaption(
     const time = format.formatTime(shift.firstInterval.start);
     return t("machines.card.nextShift", { shiftName, time });
   }
-  const fractionDigitCount = Number.isInteger(targetOeePct) ? 0 : 1;
-  return t("common.target", {
-    value: format.formatPercent(targetOeePct / 100, fractionDigitCount),
-  });
+  return t("common.target", { value: format.formatTargetPct(targetOeePct) });
 }

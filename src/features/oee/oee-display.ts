@@ -6,8 +6,10 @@ import {
   type OeeRating,
   type OeeTotals,
   rateOee,
+  type TimeSplit,
 } from "@/domain/oee";
 import type { Format } from "@/i18n/format";
+import { roundDecimal } from "@/i18n/number-format";
 import type { Colors, StatusTone } from "@/theme/colors";
 
 const TONE_BY_RATING: Record<OeeRating, StatusTone> = {
@@ -19,7 +21,7 @@ const TONE_BY_RATING: Record<OeeRating, StatusTone> = {
 export interface TimeSplitSegment {
   readonly label: string;
   readonly color: string;
-  /** Minutes. */
+  /** Whole minutes. */
   readonly value: number;
 }
 
@@ -37,13 +39,27 @@ export function getTargetBadge(
   return { label, tone: getOeeTone(oee, targetOeePct) };
 }
 
+/** Whole minutes that still add up to `plannedMin`. The good pieces take the rounding difference. */
+function roundTimeSplit(totals: OeeTotals): TimeSplit {
+  const { downMin, ...split } = calculateTimeSplit(totals);
+  const performanceLossMin = roundDecimal(split.performanceLossMin, 0);
+  const netRuntimeMin = totals.plannedMin - downMin - performanceLossMin;
+  const qualityLossMin = Math.min(netRuntimeMin, roundDecimal(split.qualityLossMin, 0));
+  return {
+    downMin,
+    performanceLossMin,
+    qualityLossMin,
+    productiveMin: netRuntimeMin - qualityLossMin,
+  };
+}
+
 /** In the order of a split bar, from good pieces to stopped. */
 export function getTimeSplitSegments(
   totals: OeeTotals,
   colors: Colors,
   t: TFunction,
 ): TimeSplitSegment[] {
-  const split = calculateTimeSplit(totals);
+  const split = roundTimeSplit(totals);
   return [
     { label: t("common.goodPieces"), color: colors.success.fill, value: split.productiveMin },
     { label: t("common.scrap"), color: colors.scrap, value: split.qualityLossMin },

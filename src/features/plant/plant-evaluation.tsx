@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { listShiftNames } from "@/domain/evaluation";
 import { listMachineLosses, type MachineResult, type PlantSums, sumPlant } from "@/domain/plant";
+import { floorUnexplainedMin } from "@/domain/totals";
 import { EvaluationFrame } from "@/features/evaluation/evaluation-frame";
 import { EmptyPeriod, EvaluationSkeleton } from "@/features/evaluation/evaluation-states";
 import { FilterButtons } from "@/features/evaluation/filter-buttons";
@@ -86,14 +87,14 @@ function Figures({ selection, results, sums }: FiguresProps): ReactElement {
   const { t } = useDisplayContext();
   const reasons = useAppState((state) => state.lossReasons);
   const machineLosses = listMachineLosses(results, reasons);
-  const { capturedCount, unexplainedMin } = sums.totals;
+  const { capturedCount } = sums.totals;
   const { view, period, filter } = selection;
   if (view === "pareto" && (capturedCount > 0 || machineLosses.length > 0)) {
     return (
       <PlantPareto
         selection={selection}
         machineLosses={machineLosses}
-        unexplainedMin={unexplainedMin}
+        unexplainedMin={floorUnexplainedMin(sums.totals)}
       />
     );
   }

@@ -85,7 +85,7 @@ function TodayTiles({ machines }: { readonly machines: readonly Machine[] }): Re
     label: t("plant.oeeToday"),
     value: format.formatPercent(oee),
     badge: getChangeBadge(oee, previousOee, format),
-    caption: t("common.target", { value: format.formatPercent(sums.targetOeePct / 100, 0) }),
+    caption: t("common.target", { value: format.formatTargetPct(sums.targetOeePct) }),
     onPress: () => openToday("trend"),
   };
   const actions = actionsQuery.status === "ready" ? actionsQuery.value : undefined;

@@ -1,5 +1,6 @@
 import type { Bucket } from "@/domain/evaluation";
 import { listPlantBuckets } from "@/domain/plant-trend";
+import { floorUnexplainedMin } from "@/domain/totals";
 import type { DisplayContext } from "@/features/evaluation/display-context";
 import {
   type ParetoEntry,
@@ -94,11 +95,12 @@ export function renderPareto(
 ): Markup {
   const { t, format } = display;
   const title = t("evaluation.pareto.title");
+  const unexplainedMin = floorUnexplainedMin(totals);
   const detail = joinTexts([
     entries.length > 0 && summarizePareto(entries, display),
-    Math.round(totals.unexplainedMin) > 0 &&
+    unexplainedMin > 0 &&
       t("evaluation.pareto.unexplained", {
-        duration: format.formatDuration(totals.unexplainedMin),
+        duration: format.formatDuration(unexplainedMin),
       }),
   ]);
   if (entries.length === 0) {

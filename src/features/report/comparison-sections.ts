@@ -24,7 +24,7 @@ function listColumns(nameTitle: string, { t }: DisplayContext): TableColumn[] {
   return [
     { title: nameTitle },
     { title: t("common.oee"), width: 50, isNumeric: true },
-    { title: t("report.columns.target"), width: 40, isNumeric: true },
+    { title: t("report.columns.target"), width: 46, isNumeric: true },
     { title: t("report.columns.gap"), width: 66, isNumeric: true },
     { title: t("common.short.availability"), width: 50, isNumeric: true },
     { title: t("common.short.performance"), width: 50, isNumeric: true },
@@ -45,7 +45,7 @@ function listCells(
   return [
     markup`<p class="wrapping">${name}</p>`,
     markup`<span class="medium">${format.formatPercent(oee)}</span>`,
-    format.formatPercent(targetOeePct / 100, 0),
+    format.formatTargetPct(targetOeePct),
     renderBadge({ label: format.formatSignedPoints(gap), tone: getOeeTone(oee, targetOeePct) }),
     format.formatPercent(availability),
     format.formatPercent(performance),

@@ -47,7 +47,7 @@ export function renderKeyFigures(
   ];
   const resultText = t("report.result", {
     oee: format.formatPercent(oee),
-    target: format.formatPercent(targetOeePct / 100, 0),
+    target: format.formatTargetPct(targetOeePct),
   });
   return markup`<section class="card">
     <div class="result">

@@ -90,10 +90,6 @@ export async function loadReport(store: AppStore, request: ReportRequest): Promi
       sumRows(rows, { filter, shifts: state.shifts }),
     ),
   );
-  const sums = sumPlant(results);
-  // `sumPlant` rounds the target to a whole percent, but a machine's target can have decimals.
-  const machine = state.machines.find(({ id }) => id === machineId);
-  const targetOeePct = machine?.targetOeePct ?? sums.targetOeePct;
-  const figures = { ...sums, targetOeePct, results, previousTotals };
+  const figures = { ...sumPlant(results), results, previousTotals };
   return createSuccess({ ...request, ...figures, ...lists.value, state });
 }

@@ -197,6 +197,17 @@ describe("breakdowns", () => {
     ]);
   });
 
+  test("a breakdown that starts in a break has the shift that the evaluation counts it in", async () => {
+    const shifts = [buildShift({ breaks: [{ start: "09:00", end: "10:00" }] })];
+    const testStore = await startStoreWithMachine({ shifts });
+    const input = buildBreakdownInput({ startMs: Date.parse("2027-01-12T09:50:00+01:00") });
+    unwrapResult(await saveBreakdown(testStore.store, input, { isNew: true }));
+
+    const [row] = await exportRows(testStore, "breakdowns");
+
+    expect(row).toMatchObject({ Shift: "Early shift" });
+  });
+
   test("an ongoing breakdown has no end and no duration", async () => {
     const testStore = await startStoreWithMachine();
     const input = buildBreakdownInput({ durationMin: null });

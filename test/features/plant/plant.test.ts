@@ -87,6 +87,13 @@ describe("plant figures", () => {
     expect(sumPlant(await evaluatePlant(store, "week")).targetOeePct).toBe(65);
   });
 
+  test("the plant target keeps the decimal of a target that all captured machines share", async () => {
+    const store = await startPlant({ targetOeePct: 72.5 });
+    await captureInterval(store, `${TODAY} 06:00`, {}, "lathe");
+
+    expect(sumPlant(await evaluatePlant(store, "week")).targetOeePct).toBe(72.5);
+  });
+
   test("an archived machine stays in a period in which it has history", async () => {
     const store = await startCapturedPlant();
     unwrapResult(await archiveMachine(store, "lathe"));

@@ -63,6 +63,20 @@ describe("figures", () => {
     expect(await getReportText(testStore)).toContain("2.5 pts above target");
   });
 
+  test("a target with a decimal is printed with it", async () => {
+    const testStore = await startStoreWithMachine({ targetOeePct: 72.5 });
+    await captureInterval(testStore.store, `${TODAY} 06:00`);
+
+    expect(await getReportText(testStore)).toContain("against a target of 72.5%");
+  });
+
+  test("10.5 unexplained minutes read 10, as in the capture form", async () => {
+    const testStore = await startStoreWithMachine();
+    await captureInterval(testStore.store, `${TODAY} 06:00`, { goodPcs: 99 });
+
+    expect(await getReportText(testStore)).toContain("10 min lost without a reason");
+  });
+
   test("the report states its coverage", async () => {
     expect(await getReportText(await startPlant())).toContain("1 of 5 intervals captured");
   });
