@@ -3,6 +3,7 @@ import type { BreakdownPhoto } from "@/domain/breakdown-form-values";
 import { getBreakdownRange } from "@/domain/breakdown-split";
 import type { Breakdown } from "@/domain/day-record";
 import { createFailure, createSuccess, type Result, SUCCESS } from "@/domain/failure";
+import { MAX_BREAKDOWN_MIN } from "@/domain/limits";
 import type { Machine } from "@/domain/machine";
 import { floorToMinute, MINUTE_MS, toEpochMs, toInstant } from "@/domain/time";
 import { stageCleanup } from "@/storage/cleanup";
@@ -120,6 +121,27 @@ export function saveBreakdown(
   });
 }
 
+/** Stores a stop that is longer than `MAX_BREAKDOWN_MIN` as consecutive breakdowns. */
+async function stageBreakdownSeries(
+  context: StoreContext,
+  input: BreakdownInput & { readonly durationMin: number },
+  stored: Breakdown | undefined,
+  options: SameStopOptions,
+): Promise<Result<Breakdown>> {
+  const durationMin = Math.min(input.durationMin, MAX_BREAKDOWN_MIN);
+  const first = await stageBreakdown(context, { ...input, durationMin }, stored, options);
+  if (!first.ok || durationMin === input.durationMin) return first;
+
+  const remainder = {
+    ...input,
+    id: context.services.crypto.createId(),
+    startMs: input.startMs + durationMin * MINUTE_MS,
+    durationMin: input.durationMin - durationMin,
+    photos: [],
+  };
+  return stageBreakdownSeries(context, remainder, undefined, options);
+}
+
 /** Ends the machine's ongoing breakdown at `endMs`, by default now and after at least one minute. */
 export function endBreakdown(
   store: AppStore,
@@ -132,14 +154,14 @@ export function endBreakdown(
     if (stored === undefined) return createFailure({ code: "notFound" });
     const startMs = toEpochMs(stored.start);
     const endMs = options.endMs ?? Math.max(context.nowMs, startMs + MINUTE_MS);
-    const input: BreakdownInput = {
+    const input = {
       ...stored,
       startMs,
       durationMin: (floorToMinute(endMs) - startMs) / MINUTE_MS,
       authorInitials: stored.authorInitials ?? "",
-      photos: stored.photoUris.map((uri) => ({ kind: "stored", uri })),
+      photos: stored.photoUris.map((uri): BreakdownPhoto => ({ kind: "stored", uri })),
     };
-    return stageBreakdown(context, input, stored, options);
+    return stageBreakdownSeries(context, input, stored, options);
   });
 }
 

@@ -147,6 +147,20 @@ describe("an ongoing breakdown", () => {
     expect(await getLossMinByStart(testStore, "2027-01-13")).toEqual({ "06:00": 15 });
   });
 
+  test("ends after more than 31 days as consecutive breakdowns", async () => {
+    const testStore = await startStoppedMachine();
+    await moveClock(testStore, "2027-02-13T13:20:00+01:00");
+
+    await endBreakdown(testStore.store, MACHINE_ID);
+
+    expect(
+      listStoredRecords(testStore.services).flatMap(({ breakdowns }) => breakdowns),
+    ).toMatchObject([
+      { start: "2027-01-12T13:20:00+01:00", durationMin: 44_640, reasonId: "jam" },
+      { start: "2027-02-12T13:20:00+01:00", durationMin: 1440, reasonId: "jam" },
+    ]);
+  });
+
   test("ends at a chosen time", async () => {
     const { store } = await startStoppedMachine();
 
