@@ -1,6 +1,8 @@
 import { strFromU8, unzipSync } from "fflate";
 
+import { createEmptyValues } from "@/features/breakdowns/breakdown-form";
 import { createBackup, shareBackup } from "@/store/backup-commands";
+import { storeBreakdownDraft } from "@/store/breakdown-draft";
 import { savePin } from "@/store/pin-commands";
 
 import {
@@ -64,6 +66,16 @@ test("the manifest counts what the backup holds", async () => {
     skippedKeys: [],
     missingPhotos: [],
   });
+});
+
+test("a backup contains no breakdown draft", async () => {
+  const plant = await startStoreWithPlant();
+  const draft = { ...createEmptyValues("draft-1", "press-1", 0), comment: "Unsaved comment" };
+  unwrapResult(await storeBreakdownDraft(plant.store, draft));
+
+  const entries = Object.values(unzipSync(await createBackupBytes(plant)));
+
+  expect(entries.map((bytes) => strFromU8(bytes)).join()).not.toMatch(/draft-1|Unsaved comment/);
 });
 
 test("a backup contains no PIN", async () => {
