@@ -138,7 +138,9 @@ export function validateCaptureEntry(context: CaptureContext, entry: CaptureEntr
   const note = validateText(entry.note);
   if (entry.isPlannedOff) return collectFailures({ note });
   const isProductKnown =
-    entry.productId === undefined || context.products.some(({ id }) => id === entry.productId);
+    entry.productId === undefined ||
+    entry.productId === context.interval.productId ||
+    context.products.some(({ id }) => id === entry.productId);
   return collectFailures({
     losses: validateStepperMinutes(context, entry),
     goodPcs: validateInteger(entry.goodPcs, 0, MAX_PIECE_COUNT),

@@ -42,7 +42,8 @@ export async function readDaySource(
   const dayContext = {
     machine,
     reasons: filterByMachine(await repository.lossReasons.read(), machineId),
-    products: await repository.getProducts(machineId).read(),
+    // An unreadable product list must not stop capture, so the machine's cycle time applies.
+    products: (await repository.getProducts(machineId).readIfReadable()) ?? [],
     breakdowns: await readBreakdownsInIntervals(repository, machine, record.intervals),
     nowMs,
   };
@@ -71,7 +72,7 @@ export async function readFilledIntervals(
   for (const { intervals } of (await readDays(repository, machineId, days)).records) {
     const breakdowns = await readBreakdownsInIntervals(repository, machine, intervals);
     if (breakdowns.length === 0) continue;
-    // Breakdown minutes depend on neither reasons nor products, which may be unreadable.
+    // Breakdown minutes depend on neither reasons nor products.
     const dayContext = { machine, breakdowns, nowMs, reasons: [], products: [] };
     filledIntervals.push(
       ...intervals.filter((interval) => isFilledByBreakdowns({ ...dayContext, interval })),

@@ -1,12 +1,13 @@
 import type { Product } from "@/domain/machine";
 import { calculateOee } from "@/domain/oee";
+import type { AppStore } from "@/store/app-store";
 import { previewCycleCorrection } from "@/store/cycle-correction";
 import { splitInterval } from "@/store/interval-commands";
 import { saveMachineSetup } from "@/store/machine-commands";
 import { deleteProduct, saveProduct } from "@/store/product-commands";
 
 import { buildMachineSetup, buildShift, MACHINE_ID } from "../support/builders";
-import { listStoredRecords } from "../support/stored-data";
+import { getStoredTexts, listStoredRecords } from "../support/stored-data";
 import { readMonthPercents } from "../support/stored-figures";
 import { toLocalMs } from "../support/test-breakdowns";
 import {
@@ -14,6 +15,7 @@ import {
   getInterval,
   moveClock,
   startStoreWithMachine,
+  startTestStore,
   type TestStore,
   unwrapResult,
 } from "../support/test-store";
@@ -186,5 +188,43 @@ describe("cycle time correction", () => {
 
     const figures = [before.capturedCount, calculateOee(before).oee, calculateOee(after).oee];
     expect(figures).toEqual([1, 0.75, 0.5]);
+  });
+});
+
+describe("with an unreadable product list", () => {
+  /** The 06:00 interval was captured with a product of 60 s. The machine's cycle time is 30 s. */
+  async function startWithUnreadableProducts(): Promise<AppStore> {
+    const { store, services } = await startStoreWithMachine();
+    const product = {
+      id: "lid",
+      machineId: MACHINE_ID,
+      name: "Lid",
+      idealCycleSec: 60,
+      active: true,
+    };
+    unwrapResult(await saveProduct(store, product));
+    await captureInterval(store, "2027-01-12 06:00", { productId: "lid", goodPcs: 50 });
+    getStoredTexts(services).set("products:press-1", "{");
+    return (await startTestStore(services)).store;
+  }
+
+  test("a capture uses the machine's cycle time", async () => {
+    const store = await startWithUnreadableProducts();
+
+    await captureInterval(store, "2027-01-12 07:00");
+
+    expect(await getInterval(store, "2027-01-12 07:00")).toMatchObject({ idealCycleSec: 30 });
+  });
+
+  test("a correction keeps the product and its cycle time", async () => {
+    const store = await startWithUnreadableProducts();
+
+    await captureInterval(store, "2027-01-12 06:00", { productId: "lid", goodPcs: 55 });
+
+    expect(await getInterval(store, "2027-01-12 06:00")).toMatchObject({
+      goodPcs: 55,
+      productId: "lid",
+      idealCycleSec: 60,
+    });
   });
 });

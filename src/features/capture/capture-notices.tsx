@@ -3,9 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import type { CaptureContext } from "@/domain/capture";
 import type { Failure } from "@/domain/failure";
+import { getMachineKey } from "@/domain/storage-keys";
 import { toEpochMs } from "@/domain/time";
 import { useFailureText } from "@/features/failures/use-failure-text";
 import { useFormat } from "@/i18n/use-format";
+import { useAppState } from "@/store/store-hooks";
 import { Notice } from "@/ui/notice";
 
 interface FailureNoticeProps {
@@ -20,13 +22,11 @@ export function FailureNotice({ failures }: FailureNoticeProps): ReactElement | 
   return failure === undefined ? null : <Notice tone="danger" message={describeFailure(failure)} />;
 }
 
-interface EarlyCaptureNoticeProps {
+interface ContextNoticeProps {
   readonly captureContext: CaptureContext;
 }
 
-export function EarlyCaptureNotice({
-  captureContext,
-}: EarlyCaptureNoticeProps): ReactElement | null {
+export function EarlyCaptureNotice({ captureContext }: ContextNoticeProps): ReactElement | null {
   const { interval, nowMs } = captureContext;
   const { t } = useTranslation();
   const { formatTime, formatMinutes } = useFormat();
@@ -34,4 +34,18 @@ export function EarlyCaptureNotice({
   const time = formatTime(interval.end);
   const minutes = formatMinutes(interval.plannedMin);
   return <Notice message={t("capture.early", { time, minutes })} />;
+}
+
+/** Names the cycle time that applies while the machine's product list is unreadable. */
+export function UnreadableProductsNotice({
+  captureContext,
+}: ContextNoticeProps): ReactElement | null {
+  const { interval, machine } = captureContext;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const productsKey = getMachineKey("products", machine.id);
+  const isUnreadable = useAppState((state) => state.unreadableKeys.includes(productsKey));
+  if (!isUnreadable) return null;
+  const seconds = formatNumber(interval.idealCycleSec ?? machine.idealCycleSec, 3);
+  return <Notice tone="warning" message={t("capture.product.damaged", { seconds })} />;
 }

@@ -25,12 +25,13 @@ export const captureTexts: Translation<typeof english> = {
   },
   product: {
     none: "Ohne Produkt",
+    damaged: "Die Produktliste ist beschädigt. Dieser Eintrag zählt mit {{seconds}} s pro Stück.",
     option: "{{name}} · {{seconds}} s",
   },
   losses: {
     title: "Verlustminuten",
     tab: "Verluste",
-    tabUnexplained: "{{minutes}} ohne Grund",
+    tabUnexplained: "Verluste · noch {{minutes}}",
     tabTotal: "Verluste · {{minutes}}",
     explained: "{{explained}} von {{total}} erklärt",
     unexplained: "{{minutes}} ohne Grund",

@@ -22,6 +22,7 @@ export const captureTexts = {
   },
   product: {
     none: "No product",
+    damaged: "The product list is damaged. This entry counts with {{seconds}} s per piece.",
     option: "{{name}} · {{seconds}} s",
   },
   losses: {
