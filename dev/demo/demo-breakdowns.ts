@@ -1,8 +1,9 @@
+import type { BreakdownPhoto } from "@/domain/breakdown-form-values";
 import { addDays, listMonths, MINUTE_MS, toEpochMs, toLocalDay } from "@/domain/time";
 import { sortByStart } from "@/domain/time-range";
 import { readBreakdownLog } from "@/storage/month-values";
 import type { AppStore } from "@/store/app-store";
-import { type BreakdownPhoto, saveBreakdown } from "@/store/breakdown-commands";
+import { saveBreakdown } from "@/store/breakdown-commands";
 import { runQuery } from "@/store/run-command";
 
 import { writeDemoPicture } from "./demo-pictures";

@@ -1,6 +1,7 @@
 import * as Schema from "effect/Schema";
 
 import { validateDay } from "./calendar";
+import { type DayRange, isDayInRange } from "./day-index";
 import {
   calculateEffectiveness,
   type DailyWindowTotals,
@@ -82,6 +83,16 @@ export function validateActionFields(fields: ActionFields, nowMs: number): Failu
 
 export function isActionOverdue(action: Action, today: string): boolean {
   return action.doneAt === undefined && action.dueDate < today;
+}
+
+/** Tells whether the action was created, still unfinished or completed within `range`. */
+export function isActionInRange(action: Action, range: DayRange): boolean {
+  const createdDay = action.createdAt.slice(0, 10);
+  const doneDay = action.doneAt?.slice(0, 10);
+  if (doneDay === undefined) return createdDay <= range.lastDay;
+  // A backdated completion can lie before the creation.
+  if (isDayInRange(createdDay, range) || isDayInRange(doneDay, range)) return true;
+  return createdDay < range.firstDay && doneDay > range.lastDay;
 }
 
 const STATUS_RANKS: Record<ActionStatus, number> = {

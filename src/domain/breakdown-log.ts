@@ -1,5 +1,5 @@
 import { getElapsedMin } from "./breakdown-split";
-import type { DayRange } from "./day-index";
+import { type DayRange, isDayInRange } from "./day-index";
 import type { Breakdown } from "./day-record";
 import type { LossReason, Machine, Shift } from "./machine";
 import { getShiftSpan } from "./schedule";
@@ -74,9 +74,7 @@ export function listLogEntries(
   const days = endsOnFirstDay
     ? [productionDay]
     : listDays(productionDay, toLocalDay(endMs - 1 - overnightMin * MINUTE_MS));
-  return days
-    .filter((day) => range.firstDay <= day && day <= range.lastDay)
-    .map((day) => ({ day, startMs, breakdown }));
+  return days.filter((day) => isDayInRange(day, range)).map((day) => ({ day, startMs, breakdown }));
 }
 
 /** Orders by day and then by start, the newest first. */

@@ -10,7 +10,7 @@ export interface BreakdownShare {
 type SplitTarget = Pick<Interval, "id" | "start" | "end"> &
   Partial<Pick<Interval, "breaks" | "status">>;
 
-type BreakdownTiming = Pick<Breakdown, "start" | "durationMin">;
+export type BreakdownTiming = Pick<Breakdown, "start" | "durationMin">;
 
 /** `endMs` is infinite for an ongoing breakdown. */
 export function getBreakdownRange({ start, durationMin }: BreakdownTiming): TimeRange {

@@ -1,4 +1,4 @@
-import { createBreakdownEntries, getBreakdownRange } from "./breakdown-split";
+import { type BreakdownTiming, createBreakdownEntries, getBreakdownRange } from "./breakdown-split";
 import { validateLossLimit } from "./capture";
 import { removeById } from "./collection";
 import { type Breakdown, type DayRecord, listIntervalLosses, type LossEntry } from "./day-record";
@@ -16,8 +16,6 @@ import {
   MAX_PHOTO_COUNT,
 } from "./limits";
 import { validateText } from "./typed-input";
-
-type BreakdownTiming = Pick<Breakdown, "start" | "durationMin">;
 
 export function validateBreakdownDetails(details: {
   readonly comment: string;

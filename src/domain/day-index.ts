@@ -25,12 +25,17 @@ export function isDayInRange(day: string, { firstDay, lastDay }: DayRange): bool
   return firstDay <= day && day <= lastDay;
 }
 
-function clipRanges(index: DayIndex, { firstDay, lastDay }: DayRange): DayRange[] {
+/** `firstDay` lies after `lastDay` if the ranges share no day. */
+export function intersectDayRanges(first: DayRange, second: DayRange): DayRange {
+  return {
+    firstDay: first.firstDay > second.firstDay ? first.firstDay : second.firstDay,
+    lastDay: first.lastDay < second.lastDay ? first.lastDay : second.lastDay,
+  };
+}
+
+function clipRanges(index: DayIndex, bounds: DayRange): DayRange[] {
   return index.ranges
-    .map((range) => ({
-      firstDay: range.firstDay > firstDay ? range.firstDay : firstDay,
-      lastDay: range.lastDay < lastDay ? range.lastDay : lastDay,
-    }))
+    .map((range) => intersectDayRanges(range, bounds))
     .filter((range) => range.firstDay <= range.lastDay);
 }
 

@@ -1,8 +1,9 @@
 import { groupBy } from "./collection";
+import { isDayInRange } from "./day-index";
 import { type DayRecord, getIntervalPhase, type Interval } from "./day-record";
 import { type HourSpan, listHourSpans } from "./hour-spans";
 import { getShiftName, type Shift } from "./machine";
-import { containsDay, listSubPeriods, type Period } from "./period";
+import { listSubPeriods, type Period } from "./period";
 import { sumIntervals, type SummaryRow } from "./summary";
 import { getMonth } from "./time";
 import { sumTotals, type Totals } from "./totals";
@@ -95,7 +96,7 @@ function sumPeriod(
 ): PeriodSums {
   const totals = sumRows(rows, options);
   const openCount = applyFilter(options.openIntervals, options).filter(({ productionDay }) =>
-    containsDay(period, productionDay),
+    isDayInRange(productionDay, period),
   ).length;
   return { totals, dueCount: Math.max(0, totals.uncapturedCount - openCount) };
 }
@@ -116,7 +117,7 @@ function listPeriodBuckets(data: PeriodData, options: EvaluationOptions): Bucket
     const sums = sumPeriod(range, rows, options);
 
     function getEmptyState(): BucketState {
-      if (data.unreadableDays.some((day) => containsDay(range, day))) return "unreadable";
+      if (data.unreadableDays.some((day) => isDayInRange(day, range))) return "unreadable";
       if (range.firstDay > options.today) return "open";
       return rows.some(({ shiftId }) => shiftId !== "") ? "filteredOut" : "noShift";
     }

@@ -1,7 +1,5 @@
 import type { Interval } from "./day-record";
-import { MINUTE_MS, toEpochMs } from "./time";
-
-export const HOUR_MS = 60 * MINUTE_MS;
+import { HOUR_MS, MINUTE_MS, toEpochMs } from "./time";
 
 /** One or more whole hours of a production day, with the intervals that start in the first. */
 export interface HourSpan {

@@ -1,16 +1,15 @@
 import { getISOWeek } from "date-fns/getISOWeek";
 import { parseISO } from "date-fns/parseISO";
 
+import type { DayRange } from "./day-index";
 import { addDays, getIsoWeekday, getMonth, listDays, listMonths } from "./time";
 
 export const PERIOD_KINDS = ["day", "week", "month", "year"] as const;
 export type PeriodKind = (typeof PERIOD_KINDS)[number];
 
-/** Production days from `firstDay` to `lastDay`, both included. A week is an ISO week. */
-export interface Period {
+/** Production days. A week is an ISO week. */
+export interface Period extends DayRange {
   readonly kind: PeriodKind;
-  readonly firstDay: string;
-  readonly lastDay: string;
 }
 
 /** The period of `kind` that contains `day`. */
@@ -40,10 +39,6 @@ export function getPreviousPeriod({ kind, firstDay }: Period): Period {
 
 export function getNextPeriod({ kind, lastDay }: Period): Period {
   return getPeriod(kind, addDays(lastDay, 1));
-}
-
-export function containsDay({ firstDay, lastDay }: Period, day: string): boolean {
-  return firstDay <= day && day <= lastDay;
 }
 
 /** The months of a year, or the days of any other period. */

@@ -1,6 +1,6 @@
 import type { Bucket, BucketState, Evaluation } from "./evaluation";
-import { HOUR_MS } from "./hour-spans";
 import { sumMachineTotals } from "./plant";
+import { HOUR_MS } from "./time";
 import { sumTotals } from "./totals";
 
 /** A plant bucket takes the first of these states that any of its machines has. */

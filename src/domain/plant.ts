@@ -98,6 +98,11 @@ export function getLostMin(totals: OeeTotals): number {
   return totals.plannedMin - calculateTimeSplit(totals).productiveMin;
 }
 
+/** At least 1, so that it is a valid divisor for a plant without any loss. */
+export function getMaxLostMin(items: readonly { readonly totals: OeeTotals }[]): number {
+  return Math.max(1, ...items.map(({ totals }) => getLostMin(totals)));
+}
+
 export function rankByLostTime<Item extends MachineTotals>(items: readonly Item[]): Item[] {
   return [...items].sort((first, second) => getLostMin(second.totals) - getLostMin(first.totals));
 }

@@ -22,7 +22,7 @@ export interface MinuteSpan {
   readonly endMin: number;
 }
 
-type TimeSpan = Pick<Shift, "start" | "end">;
+export type TimeSpan = Pick<Shift, "start" | "end">;
 
 function getMinutesUntil(fromTime: string, toTime: string): number {
   return (toMinuteOfDay(toTime) - toMinuteOfDay(fromTime) + DAY_MIN) % DAY_MIN;

@@ -4,6 +4,7 @@ import { formatISO } from "date-fns/formatISO";
 // ISO 8601 with the device's offset. Days and months compare as strings; instants do not.
 
 export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MIN = 24 * 60;
 export const DAY_MS = DAY_MIN * MINUTE_MS;
 
@@ -75,4 +76,14 @@ export function getLocalEpochMs(day: string, minuteOfDay: number): number {
   const year = Number(day.slice(0, 4));
   const monthIndex = Number(day.slice(5, 7)) - 1;
   return new Date(year, monthIndex, Number(day.slice(8, 10)), 0, minuteOfDay).getTime();
+}
+
+function isRepeatedAnHourLater(epochMs: number): boolean {
+  return toInstant(epochMs).slice(0, 19) === toInstant(epochMs + HOUR_MS).slice(0, 19);
+}
+
+/** `undefined` outside the wall-clock hour that occurs twice when daylight saving ends. */
+export function getRepeatedHourOccurrence(epochMs: number): "first" | "second" | undefined {
+  if (isRepeatedAnHourLater(epochMs)) return "first";
+  return isRepeatedAnHourLater(epochMs - HOUR_MS) ? "second" : undefined;
 }

@@ -1,9 +1,17 @@
+import type { TFunction } from "i18next";
+
 import { createDateFormat, type DateFormat } from "./date-format";
 import { createNumberFormat, type NumberFormat } from "./number-format";
 import type { Language } from "./translator";
 
 export interface Format extends NumberFormat, DateFormat {
   readonly language: Language;
+}
+
+/** What a React-free function needs to build a text. */
+export interface TextContext {
+  readonly t: TFunction;
+  readonly format: Format;
 }
 
 const formats = new Map<Language, Format>();

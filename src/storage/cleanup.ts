@@ -8,7 +8,7 @@ import type { PendingCleanup } from "./stored-schemas";
 import { removeKeys } from "./transaction";
 
 // Keys and files cannot be removed inside a transaction. A delete therefore commits a list of them,
-// and `executeCleanup` works it off afterwards or, after an interruption, at the next start.
+// and `executeCleanup` processes it afterwards or, after an interruption, at the next start.
 
 const CLEANUP_KEY = "pendingCleanup";
 const NO_CLEANUP: PendingCleanup = { machineIds: [], photoUris: [] };

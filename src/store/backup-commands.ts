@@ -5,10 +5,10 @@ import { exportBackup } from "@/storage/backup/export-backup";
 import { toFailure } from "@/storage/storage-errors";
 
 import type { AppStore, StoreContext } from "./app-store";
-import { EXPORT_DIRECTORY } from "./leftovers";
 import { createProgressReporter, type ProgressOptions } from "./progress-reporter";
 import { runTask } from "./run-command";
 import { updateSettings } from "./settings-commands";
+import { EXPORT_DIRECTORY } from "./stale-data";
 
 const BACKUP_DIRECTORY = `${EXPORT_DIRECTORY}/backup`;
 

@@ -19,8 +19,6 @@ import { readMachine, updateMachine } from "./machine-reads";
 import { runCommand } from "./run-command";
 import { syncSchedule } from "./schedule-sync";
 
-export type { BreakdownPhoto };
-
 export interface BreakdownInput {
   /** The form creates the id of a new breakdown. */
   readonly id: string;

@@ -6,7 +6,7 @@ import {
   getOvernightMin,
   listLogEntries,
 } from "@/domain/breakdown-log";
-import { ALL_DAYS, type DayRange, isDayInRange } from "@/domain/day-index";
+import { ALL_DAYS, type DayRange, intersectDayRanges, isDayInRange } from "@/domain/day-index";
 import type { Breakdown } from "@/domain/day-record";
 import { createSuccess, type Result } from "@/domain/failure";
 import { MAX_BREAKDOWN_DAY_COUNT } from "@/domain/limits";
@@ -34,13 +34,6 @@ export interface BreakdownLog {
 
 const EMPTY_LOG: BreakdownLog = { entries: [], nextMonth: null, hasUnreadableDays: false };
 
-function intersectRanges(first: DayRange, second: DayRange): DayRange {
-  return {
-    firstDay: first.firstDay > second.firstDay ? first.firstDay : second.firstDay,
-    lastDay: first.lastDay < second.lastDay ? first.lastDay : second.lastDay,
-  };
-}
-
 /** The days of `filter` from the oldest record up to today or, if that is later, the newest one. */
 async function readLogRange(
   { repository, nowMs }: StoreContext,
@@ -54,7 +47,7 @@ async function readLogRange(
     days.push(ranges[0]?.firstDay ?? today, ranges.at(-1)?.lastDay ?? today);
   }
   days.sort();
-  return intersectRanges(
+  return intersectDayRanges(
     { firstDay: days[0] ?? today, lastDay: days.at(-1) ?? today },
     { firstDay: filter.firstDay ?? ALL_DAYS.firstDay, lastDay: filter.lastDay ?? ALL_DAYS.lastDay },
   );
@@ -96,7 +89,7 @@ async function readLogMonth(
   const logRange = await readLogRange(context, machines, filter);
   if (logRange.firstDay > logRange.lastDay) return EMPTY_LOG;
   const period = getPeriod("month", month === undefined ? logRange.lastDay : `${month}-01`);
-  const range = intersectRanges(logRange, period);
+  const range = intersectDayRanges(logRange, period);
 
   const entries: BreakdownLogEntry[] = [];
   let hasUnreadableDays = false;

@@ -22,7 +22,7 @@ interface PlanOptions {
 }
 
 /** `day` and the days whose intervals can overlap one of its own. */
-export function listNearDays(day: string): string[] {
+export function listSurroundingDays(day: string): string[] {
   return listDays(addDays(day, -NEIGHBOUR_DAY_COUNT), addDays(day, NEIGHBOUR_DAY_COUNT));
 }
 
@@ -55,7 +55,11 @@ export async function planDays(
   let plannedRanges: TimeRange[] = [];
 
   for (const day of days) {
-    const { records, unreadableDays } = await readDays(repository, machine.id, listNearDays(day));
+    const { records, unreadableDays } = await readDays(
+      repository,
+      machine.id,
+      listSurroundingDays(day),
+    );
     if (unreadableDays.includes(day)) continue;
     const record =
       records.find(({ productionDay }) => productionDay === day) ??

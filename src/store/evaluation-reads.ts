@@ -1,5 +1,6 @@
+import { isDayInRange } from "@/domain/day-index";
 import type { PeriodData } from "@/domain/evaluation";
-import { containsDay, type Period } from "@/domain/period";
+import type { Period } from "@/domain/period";
 import { summarizeDay } from "@/domain/summary";
 import { listMonths } from "@/domain/time";
 import { readDays } from "@/storage/day-records";
@@ -28,7 +29,7 @@ export async function readPeriodData(
   const { rows, unreadableDays } = await readDayRows(repository, machineId, months);
   return {
     period,
-    rows: rows.filter((row) => containsDay(period, row.period)),
-    unreadableDays: unreadableDays.filter((day) => containsDay(period, day)),
+    rows: rows.filter((row) => isDayInRange(row.period, period)),
+    unreadableDays: unreadableDays.filter((day) => isDayInRange(day, period)),
   };
 }

@@ -10,7 +10,7 @@ import { readDays } from "@/storage/day-records";
 import { stageCapturedDays } from "./action-measurement";
 import type { AppStore, StoreContext } from "./app-store";
 import { findInterval, type IntervalReference, readDaySource } from "./capture-reads";
-import { listNearDays } from "./day-planning";
+import { listSurroundingDays } from "./day-planning";
 import { runCommand } from "./run-command";
 
 type DayReference = Omit<IntervalReference, "id">;
@@ -51,7 +51,7 @@ async function planJoin(
   const joined = joinIntervals(record, intervalIds);
   if (!joined.ok) return joined;
   // After a change of shifts or time zone, a gap can hold an interval of another production day.
-  const otherDays = listNearDays(record.productionDay).filter(
+  const otherDays = listSurroundingDays(record.productionDay).filter(
     (day) => day !== record.productionDay,
   );
   const { records } = await readDays(repository, record.machineId, otherDays);

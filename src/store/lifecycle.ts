@@ -13,11 +13,11 @@ import { toFailure } from "@/storage/storage-errors";
 import { remeasureActions } from "./action-measurement";
 import { createInitialState } from "./app-state";
 import type { AppStore, StoreContext } from "./app-store";
-import { removeLeftovers } from "./leftovers";
 import { loadState } from "./load-state";
 import { readMachine } from "./machine-reads";
 import { type ProgressListener, runCommand, runQuery, runTask } from "./run-command";
 import { syncSchedule } from "./schedule-sync";
+import { removeStaleData } from "./stale-data";
 
 async function openDatabase(store: AppStore): Promise<void> {
   const { openStorage, clock } = store.services;
@@ -120,7 +120,7 @@ export async function startStore(store: AppStore): Promise<void> {
   if (store.state.getState().status !== "ready") return;
   await updateActionStatuses(store);
   await resumeCleanup(store);
-  await removeLeftovers(store);
+  await removeStaleData(store);
 }
 
 /** Brings intervals, action statuses and `nowMs` up to the clock, and repeats a failed cleanup. */

@@ -20,7 +20,7 @@ import {
 import type { AppStore } from "./app-store";
 import { runControlTask, runTask } from "./run-command";
 
-export type PinVerdict =
+export type PinCheckResult =
   | { readonly status: "correct" | "lockedOut" }
   | { readonly status: "wrong"; readonly remainingAttemptCount: number };
 
@@ -60,8 +60,8 @@ export function removePin(store: AppStore): Promise<Result> {
 }
 
 /** Counts a wrong entry. During a lockout it neither compares nor counts. */
-export function verifyPin(store: AppStore, pin: string): Promise<Result<PinVerdict>> {
-  return runControlTask<PinVerdict>(store, async ({ control, services, nowMs }) => {
+export function verifyPin(store: AppStore, pin: string): Promise<Result<PinCheckResult>> {
+  return runControlTask<PinCheckResult>(store, async ({ control, services, nowMs }) => {
     const { pinAttempts } = store.state.getState();
     if (getRemainingLockoutMs(pinAttempts.lockoutEndMs, nowMs) > 0) {
       return createSuccess({ status: "lockedOut" });

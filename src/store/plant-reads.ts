@@ -1,7 +1,7 @@
 import { splitIntoChunks } from "@/domain/collection";
 import type { Interval } from "@/domain/day-record";
 import type { PeriodData } from "@/domain/evaluation";
-import { createSuccess, type Result } from "@/domain/failure";
+import { createFailure, createSuccess, type Result } from "@/domain/failure";
 import type { Period } from "@/domain/period";
 import { sumMachineTotals } from "@/domain/plant";
 import { sumIntervals } from "@/domain/summary";
@@ -11,7 +11,8 @@ import { readDays } from "@/storage/day-records";
 
 import type { AppStore, StoreContext } from "./app-store";
 import { readPeriodData } from "./evaluation-reads";
-import { type ProgressListener, runQuery } from "./run-command";
+import type { ProgressOptions } from "./progress-reporter";
+import { runQuery } from "./run-command";
 import { yieldToEventLoop } from "./yield-to-event-loop";
 
 export const MACHINES_PER_QUERY = 8;
@@ -20,25 +21,18 @@ const MAX_SEARCHED_DAY_COUNT = 31;
 /** By machine id. */
 export type PlantData = ReadonlyMap<string, PeriodData>;
 
-interface LoadOptions {
-  readonly signal?: AbortSignal;
-  /** Called between two queries. */
-  readonly onProgress?: ProgressListener;
-}
-
 /**
  * Reads `period` of every machine, archived ones included, in several queries so that saves and
- * rendering proceed. After `signal` aborts, it stops and the result is incomplete.
+ * rendering proceed. `onProgress` is called between two queries.
  */
 export async function loadPlantData(
   store: AppStore,
   period: Period,
-  { signal, onProgress }: LoadOptions = {},
+  { signal, onProgress }: ProgressOptions = {},
 ): Promise<Result<PlantData>> {
   const dataByMachineId = new Map<string, PeriodData>();
   const allMachines = store.state.getState().machines;
   for (const machines of splitIntoChunks(allMachines, MACHINES_PER_QUERY)) {
-    if (signal?.aborted) break;
     if (dataByMachineId.size > 0) {
       onProgress?.(dataByMachineId.size / allMachines.length);
       await yieldToEventLoop();
@@ -50,6 +44,7 @@ export async function loadPlantData(
       }
     });
     if (!result.ok) return result;
+    if (signal?.aborted) return createFailure({ code: "cancelled" });
   }
   return createSuccess(dataByMachineId);
 }

@@ -6,7 +6,8 @@ import { normalizeName } from "@/domain/typed-input";
 
 import type { AppStore } from "./app-store";
 import { type CorrectionOptions, stageCycleCorrection } from "./cycle-correction";
-import { readMachine, readMachineUsage } from "./machine-reads";
+import { readMachine } from "./machine-reads";
+import { readMachineUsage } from "./machine-usage";
 import { runCommand } from "./run-command";
 
 export function saveProduct(

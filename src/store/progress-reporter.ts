@@ -3,6 +3,7 @@ import type { ProgressReporter } from "@/storage/backup/backup-job";
 import { StorageError } from "@/storage/storage-errors";
 
 import type { ProgressListener } from "./run-command";
+import { yieldToEventLoop } from "./yield-to-event-loop";
 
 const YIELD_INTERVAL_MS = 100;
 
@@ -21,7 +22,7 @@ export function createProgressReporter(
   return async (ratio) => {
     onProgress?.(ratio);
     if (Math.abs(clock.getNowMs() - lastYieldMs) >= YIELD_INTERVAL_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       lastYieldMs = clock.getNowMs();
     }
     if (signal?.aborted === true) {

@@ -2,7 +2,7 @@ import { createSuccess, type Failure, type Result } from "@/domain/failure";
 import type { Services } from "@/platform/services";
 import { toFailure } from "@/storage/storage-errors";
 
-import { EXPORT_DIRECTORY } from "./leftovers";
+import { EXPORT_DIRECTORY } from "./stale-data";
 
 const REPORT_DIRECTORY = `${EXPORT_DIRECTORY}/report`;
 

@@ -1,8 +1,9 @@
 import type { Action } from "@/domain/action";
 import { getElapsedMin } from "@/domain/breakdown-split";
+import { isDayInRange } from "@/domain/day-index";
 import type { Breakdown } from "@/domain/day-record";
 import { applyFilter, type EvaluationFilter } from "@/domain/evaluation";
-import { containsDay, type Period } from "@/domain/period";
+import type { Period } from "@/domain/period";
 import { findStartInterval } from "@/domain/summary";
 import { listMonths } from "@/domain/time";
 import { readDays } from "@/storage/day-records";
@@ -10,7 +11,7 @@ import { readBreakdownLog } from "@/storage/month-values";
 
 import type { StoreContext } from "./app-store";
 
-interface BreakdownInput {
+interface LongestBreakdownsInput {
   readonly machineId: string;
   readonly period: Period;
   readonly filter: EvaluationFilter;
@@ -38,12 +39,12 @@ async function matchesFilter(
 /** The longest breakdowns that start in `period` and match `filter`, the longest first. */
 export async function readLongestBreakdowns(
   context: StoreContext,
-  { machineId, period, filter, maxCount }: BreakdownInput,
+  { machineId, period, filter, maxCount }: LongestBreakdownsInput,
 ): Promise<Breakdown[]> {
   if (maxCount === 0) return [];
   const months = listMonths(period.firstDay, period.lastDay);
   const log = await readBreakdownLog(context.repository, machineId, months);
-  const candidates = log.breakdowns.filter((item) => containsDay(period, item.productionDay));
+  const candidates = log.breakdowns.filter((item) => isDayInRange(item.productionDay, period));
   const breakdowns: Breakdown[] = [];
   for (const breakdown of sortByDuration(candidates, context.nowMs)) {
     if (await matchesFilter(context, breakdown, filter)) breakdowns.push(breakdown);

@@ -5,7 +5,7 @@ import { readDayIndex } from "@/storage/day-records";
 import { readMonthRows } from "@/storage/month-values";
 
 import type { StoreContext } from "./app-store";
-import { type MachineUsage, readMachineUsage } from "./machine-reads";
+import { type MachineUsage, readMachineUsage } from "./machine-usage";
 
 export interface SetupUsage extends MachineUsage {
   /** The title of an action whose result window is open, for each reason that has one. */

@@ -5,7 +5,7 @@ import { getMachinePhotoDirectory } from "@/storage/photo-paths";
 import { toFailure } from "@/storage/storage-errors";
 
 import type { AppStore } from "./app-store";
-import { EXPORT_DIRECTORY } from "./leftovers";
+import { EXPORT_DIRECTORY } from "./stale-data";
 import { yieldToEventLoop } from "./yield-to-event-loop";
 
 export interface StorageUsage {

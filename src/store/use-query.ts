@@ -11,7 +11,7 @@ export type QueryState<Value> =
   | { readonly status: "ready"; readonly value: Value }
   | { readonly status: "failed"; readonly failure: Failure; readonly retry: () => void };
 
-interface Answer<Value> {
+interface QueryResponse<Value> {
   readonly inputKey: string;
   readonly result: Result<Value>;
 }
@@ -28,7 +28,7 @@ export function useQuery<Input, Value>(
 ): QueryState<Value> {
   const store = useAppStore();
   const dataVersion = useAppState((state) => state.dataVersion);
-  const [answer, setAnswer] = useState<Answer<Value>>();
+  const [response, setResponse] = useState<QueryResponse<Value>>();
   const [retryCount, setRetryCount] = useState(0);
   const inputKey = JSON.stringify([input]);
 
@@ -37,7 +37,7 @@ export function useQuery<Input, Value>(
     const runUnlessAborted = (context: StoreContext): Promise<Value> =>
       signal.aborted ? Promise.reject(new Error("Query was superseded")) : query(context, input);
     void runQuery(store, runUnlessAborted).then((result) => {
-      if (!signal.aborted) setAnswer({ inputKey, result });
+      if (!signal.aborted) setResponse({ inputKey, result });
     });
   });
 
@@ -47,11 +47,11 @@ export function useQuery<Input, Value>(
     return () => controller.abort();
   }, [inputKey, dataVersion, refreshKey, retryCount]);
 
-  if (answer?.inputKey !== inputKey) return { status: "loading" };
-  if (answer.result.ok) return { status: "ready", value: answer.result.value };
+  if (response?.inputKey !== inputKey) return { status: "loading" };
+  if (response.result.ok) return { status: "ready", value: response.result.value };
   return {
     status: "failed",
-    failure: answer.result.failure,
+    failure: response.result.failure,
     retry: () => setRetryCount((count) => count + 1),
   };
 }

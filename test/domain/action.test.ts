@@ -3,6 +3,7 @@ import {
   clearCompletion,
   compareActions,
   getMeasurementDay,
+  isActionInRange,
   isActionOverdue,
   isMeasurementOutdated,
   validateActionFields,
@@ -106,4 +107,20 @@ test("compareActions sorts unfinished actions by dueDate, then the others by sta
     "verified-new",
     "verified-old",
   ]);
+});
+
+test.each([
+  ["2027-01-05", undefined, true],
+  ["2027-03-01", undefined, false],
+  ["2027-01-05", "2027-01-31", false],
+  ["2027-01-05", "2027-02-01", true],
+  ["2027-01-05", "2027-03-10", true],
+  ["2027-02-10", "2027-01-20", true],
+  ["2027-03-05", "2027-03-10", false],
+])("created %s and done %s, isActionInRange(February) is %s", (createdDay, doneDay, expected) => {
+  const createdAt = `${createdDay}T09:00:00+01:00`;
+  const doneAt = doneDay && `${doneDay}T09:00:00+01:00`;
+  const february = { firstDay: "2027-02-01", lastDay: "2027-02-28" };
+
+  expect(isActionInRange(buildAction({ createdAt, doneAt }), february)).toBe(expected);
 });

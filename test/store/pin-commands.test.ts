@@ -2,7 +2,13 @@ import { createHash } from "node:crypto";
 
 import { stagePinRemoval } from "@/storage/pin-values";
 import type { AppStore } from "@/store/app-store";
-import { endLockout, type PinVerdict, removePin, savePin, verifyPin } from "@/store/pin-commands";
+import {
+  endLockout,
+  type PinCheckResult,
+  removePin,
+  savePin,
+  verifyPin,
+} from "@/store/pin-commands";
 import { runQuery } from "@/store/run-command";
 
 import { createFakeServices } from "../support/fake-services";
@@ -16,7 +22,7 @@ async function startStoreWithPin(): Promise<TestStore> {
   return testStore;
 }
 
-async function getVerdict(store: AppStore, pin: string): Promise<PinVerdict> {
+async function getVerdict(store: AppStore, pin: string): Promise<PinCheckResult> {
   return unwrapResult(await verifyPin(store, pin));
 }
 

@@ -1,10 +1,7 @@
+import type { BreakdownPhoto } from "@/domain/breakdown-form-values";
 import type { Breakdown } from "@/domain/day-record";
 import type { Result } from "@/domain/failure";
-import {
-  type BreakdownInput,
-  type BreakdownPhoto,
-  saveBreakdown,
-} from "@/store/breakdown-commands";
+import { type BreakdownInput, saveBreakdown } from "@/store/breakdown-commands";
 
 import { buildBreakdownInput } from "./builders";
 import { type TestStore, unwrapResult } from "./test-store";

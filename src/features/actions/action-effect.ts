@@ -1,5 +1,3 @@
-import type { TFunction } from "i18next";
-
 import { type Action, getMeasurementDay } from "@/domain/action";
 import {
   calculateEffectiveness,
@@ -9,13 +7,8 @@ import {
   WINDOW_DAY_COUNT,
   type WindowTotals,
 } from "@/domain/effectiveness";
-import type { Format } from "@/i18n/format";
+import type { Format, TextContext } from "@/i18n/format";
 import { NO_VALUE } from "@/i18n/number-format";
-
-export interface TextContext {
-  readonly t: TFunction;
-  readonly format: Format;
-}
 
 export interface Comparison {
   readonly baselineTotals: WindowTotals;

@@ -5,6 +5,7 @@ import {
   WINDOW_MS,
 } from "@/domain/effectiveness";
 import { DAY_MS, toEpochMs } from "@/domain/time";
+import type { TextContext } from "@/i18n/format";
 import type { ActionWindows } from "@/store/action-reads";
 import type { Colors } from "@/theme/colors";
 import { radii, spacing } from "@/theme/tokens";
@@ -19,7 +20,7 @@ import type { Box, ChartScene, ChartTarget, Shape, Size } from "@/ui/charts/char
 import { CHART_FONT_SIZE, CHART_LINE_HEIGHT } from "@/ui/charts/chart-text";
 import { createValueScale, getBand, listRoundTicks, type ValueScale } from "@/ui/charts/scales";
 
-import { formatLossRate, type TextContext } from "./action-effect";
+import { formatLossRate } from "./action-effect";
 
 export const EFFECT_CHART_HEIGHT = 188;
 

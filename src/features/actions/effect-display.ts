@@ -8,10 +8,11 @@ import {
   WINDOW_MS,
 } from "@/domain/effectiveness";
 import { toEpochMs } from "@/domain/time";
+import type { TextContext } from "@/i18n/format";
 import type { ActionWindows } from "@/store/action-reads";
 import type { StatusTone } from "@/theme/colors";
 
-import { type Comparison, getEffectOutcome, type TextContext } from "./action-effect";
+import { type Comparison, getEffectOutcome } from "./action-effect";
 import { STATUS_TONES, type StatusDisplay } from "./action-status";
 
 interface EffectNotice {

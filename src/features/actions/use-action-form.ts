@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Failure, Result } from "@/domain/failure";
+import type { Failure } from "@/domain/failure";
+import { useCommandFeedback } from "@/features/forms/use-command-feedback";
 import { deleteAction, reopenAction, saveAction } from "@/store/action-commands";
 import { useAppStore, useNowMs } from "@/store/store-hooks";
 import { useToast } from "@/ui/toast";
 import { useConfirm } from "@/ui/use-confirm";
-import { useHaptic } from "@/ui/use-haptic";
 import { useSubmit } from "@/ui/use-submit";
 
 import {
@@ -52,22 +52,15 @@ export function useActionForm(options: ActionFormOptions): ActionForm {
   const store = useAppStore();
   const nowMs = useNowMs();
   const showToast = useToast();
-  const playHaptic = useHaptic();
   const confirm = useConfirm();
   const [areFailuresVisible, setAreFailuresVisible] = useState(false);
-  const [commandFailure, setCommandFailure] = useState<Failure>();
+  const { failure: commandFailure, clearFailure, reportResult } = useCommandFeedback();
   const values = { ...savedValues, ...draft };
   const parsed = parseActionForm(values, savedValues, nowMs);
 
-  function reportResult(result: Result<unknown>, successMessage: string): void {
-    setCommandFailure(result.ok ? undefined : result.failure);
-    if (result.ok) showToast(successMessage);
-    else playHaptic("error");
-  }
-
   function discardDraft(): void {
     setAreFailuresVisible(false);
-    setCommandFailure(undefined);
+    clearFailure();
     onDraftChange(null);
   }
 

@@ -2,13 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "@/i18n/use-format";
+import type { OperationProgress } from "@/store/use-long-operation";
 import { useTheme } from "@/theme/theme-provider";
 import { Button } from "@/ui/button";
 import { Dialog } from "@/ui/dialog";
 import { Meter } from "@/ui/meter";
 import { Text } from "@/ui/text";
-
-import type { OperationProgress } from "./use-long-operation";
 
 interface ProgressDialogProps {
   readonly title: string;

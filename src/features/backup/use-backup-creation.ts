@@ -5,11 +5,10 @@ import type { Failure, Result } from "@/domain/failure";
 import { useFormat } from "@/i18n/use-format";
 import { createBackup, type CreatedBackup, shareBackup } from "@/store/backup-commands";
 import { useAppStore } from "@/store/store-hooks";
+import { type OperationProgress, useLongOperation } from "@/store/use-long-operation";
 import { useToast } from "@/ui/toast";
 import { useConfirm } from "@/ui/use-confirm";
 import { useSubmit } from "@/ui/use-submit";
-
-import { type OperationProgress, useLongOperation } from "./use-long-operation";
 
 interface BackupCreation {
   readonly backup: CreatedBackup | undefined;

@@ -5,12 +5,12 @@ import type { Failure } from "@/domain/failure";
 import { useFormat } from "@/i18n/use-format";
 import { openBackup, type OpenedBackup, restoreBackup } from "@/store/restore-commands";
 import { useAppStore } from "@/store/store-hooks";
+import { type OperationProgress, useLongOperation } from "@/store/use-long-operation";
 import { useToast } from "@/ui/toast";
 import { useConfirm } from "@/ui/use-confirm";
 import { useSubmit } from "@/ui/use-submit";
 
 import { useHasData } from "./use-backup-status";
-import { type OperationProgress, useLongOperation } from "./use-long-operation";
 import { useSwitchConfirmation } from "./use-switch-confirmation";
 
 interface Restore {

@@ -1,7 +1,7 @@
 import { type BreakdownFilter, NO_BREAKDOWN_FILTER } from "@/domain/breakdown-log";
 import type { LossReason } from "@/domain/machine";
-import { isValidDay } from "@/domain/time";
 import { getNameKey } from "@/domain/typed-input";
+import { parseDayParam } from "@/features/shell/route-params";
 
 export interface LogParams {
   /** Absent on the tab, which lists all machines. */
@@ -11,14 +11,10 @@ export interface LogParams {
   readonly lastDay?: string;
 }
 
-function parseDay(text: string | undefined): string | null {
-  return typeof text === "string" && isValidDay(text) ? text : null;
-}
-
 /** An unknown reason, an invalid day and a reversed range each restrict nothing. */
 export function parseLogParams(params: LogParams, reasons: readonly LossReason[]): BreakdownFilter {
-  const firstDay = parseDay(params.firstDay);
-  const lastDay = parseDay(params.lastDay);
+  const firstDay = parseDayParam(params.firstDay) ?? null;
+  const lastDay = parseDayParam(params.lastDay) ?? null;
   const isReversed = firstDay !== null && lastDay !== null && lastDay < firstDay;
   const reason = reasons.find(
     ({ id, machineId }) => id === params.reasonId && machineId === params.machineId,

@@ -6,6 +6,7 @@ import {
   listExtraShifts,
 } from "@/domain/calendar";
 import { groupBy, splitIntoChunks } from "@/domain/collection";
+import { isDayInRange } from "@/domain/day-index";
 import { filterByMachine, type Machine, type Shift } from "@/domain/machine";
 import { getPeriod, type Period } from "@/domain/period";
 import { listShiftsOfDay, type ShiftPattern } from "@/domain/schedule";
@@ -49,7 +50,7 @@ export function filterCalendar({ calendar, machines }: CalendarScope, period: Pe
       .filter((closure) => closure.firstDay <= lastDay && firstDay <= closure.lastDay)
       .filter((closure) => machines.some(({ id }) => isForMachine(closure, id))),
     extraShifts: calendar.extraShifts
-      .filter(({ productionDay }) => firstDay <= productionDay && productionDay <= lastDay)
+      .filter(({ productionDay }) => isDayInRange(productionDay, period))
       .filter((extraShift) => machines.some(({ id }) => isForMachine(extraShift, id))),
   };
 }
@@ -104,7 +105,10 @@ export function listDayMarks(scope: CalendarScope, day: string): DayMark[] {
 }
 
 /** The distinct shift names of one machine, or of all for a `machineId` of `null`. */
-export function listShiftNames(shifts: readonly Shift[], machineId: string | null): string[] {
+export function listDistinctShiftNames(
+  shifts: readonly Shift[],
+  machineId: string | null,
+): string[] {
   const scopedShifts = machineId === null ? shifts : filterByMachine(shifts, machineId);
   return [...new Map(scopedShifts.map(({ name }) => [getNameKey(name), name])).values()];
 }

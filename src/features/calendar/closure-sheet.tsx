@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { validateClosure } from "@/domain/calendar";
 import type { Machine } from "@/domain/machine";
 import { useFailureText } from "@/features/failures/use-failure-text";
+import { useCommandFeedback } from "@/features/forms/use-command-feedback";
+import { useDraft } from "@/features/forms/use-draft";
+import { useValidation } from "@/features/forms/use-validation";
 import { LabelledProgress } from "@/features/setup/labelled-progress";
 import { SheetButtons } from "@/features/setup/sheet-buttons";
-import { useCommandFeedback } from "@/features/setup/use-command-feedback";
-import { useDraft } from "@/features/setup/use-draft";
-import { useValidation } from "@/features/setup/use-validation";
 import { addClosure, type ClosureInput } from "@/store/closure-commands";
 import { useAppState, useAppStore } from "@/store/store-hooks";
 import { DateField } from "@/ui/date-field";
@@ -19,7 +19,7 @@ import { Row } from "@/ui/stack";
 import { TextField } from "@/ui/text-field";
 import { useSubmit } from "@/ui/use-submit";
 
-import { listShiftNames } from "./calendar-days";
+import { listDistinctShiftNames } from "./calendar-days";
 import { ALL_MACHINES, listMachineOptions, toMachineId } from "./machine-options";
 
 /** The option value that stands for a `shiftName` of `null`. A shift's name is never empty. */
@@ -49,7 +49,10 @@ export function ClosureSheet({
   const [progressRatio, setProgressRatio] = useState(0);
   const shiftOptions = [
     { value: WHOLE_DAY, label: t("calendar.closure.wholeDay") },
-    ...listShiftNames(shifts, draft.machineId).map((name) => ({ value: name, label: name })),
+    ...listDistinctShiftNames(shifts, draft.machineId).map((name) => ({
+      value: name,
+      label: name,
+    })),
   ];
 
   const { submit, isSubmitting } = useSubmit(async () => {
@@ -64,7 +67,9 @@ export function ClosureSheet({
   }
 
   function changeMachine(machineId: string | null) {
-    const shiftName = listShiftNames(shifts, machineId).find((name) => name === draft.shiftName);
+    const shiftName = listDistinctShiftNames(shifts, machineId).find(
+      (name) => name === draft.shiftName,
+    );
     updateDraft({ machineId, shiftName: shiftName ?? null });
   }
 

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import type { Period } from "@/domain/period";
 import { useDescriptionContext } from "@/features/failures/use-failure-text";
+import { useCommandFeedback } from "@/features/forms/use-command-feedback";
 import { LabelledProgress } from "@/features/setup/labelled-progress";
-import { useCommandFeedback } from "@/features/setup/use-command-feedback";
 import { removeClosure } from "@/store/closure-commands";
 import { removeExtraShift } from "@/store/extra-shift-commands";
 import { useAppStore } from "@/store/store-hooks";

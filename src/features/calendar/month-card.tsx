@@ -2,14 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { isDayInRange } from "@/domain/day-index";
 import { ALL_WEEKDAYS } from "@/domain/machine";
-import {
-  containsDay,
-  getNextPeriod,
-  getPeriod,
-  getPreviousPeriod,
-  type Period,
-} from "@/domain/period";
+import { getNextPeriod, getPeriod, getPreviousPeriod, type Period } from "@/domain/period";
 import { useFormat } from "@/i18n/use-format";
 import { spacing } from "@/theme/tokens";
 import { useLayout } from "@/theme/use-layout";
@@ -49,7 +44,7 @@ export function MonthCard({
   const month = getPeriod("month", selectedDay);
 
   function showMonth(period: Period) {
-    onSelectDay(containsDay(period, today) ? today : period.firstDay);
+    onSelectDay(isDayInRange(today, period) ? today : period.firstDay);
   }
 
   return (
@@ -80,7 +75,7 @@ export function MonthCard({
         {listMonthWeeks(month).map((week) => (
           <Row key={week[0]} align="stretch" style={styles.growing}>
             {week.map((day) =>
-              containsDay(month, day) ? (
+              isDayInRange(day, month) ? (
                 <DayCell
                   key={day}
                   day={day}

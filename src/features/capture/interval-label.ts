@@ -1,10 +1,10 @@
 import type { TFunction } from "i18next";
 
-import { MINUTE_MS, toInstant } from "@/domain/time";
+import { getRepeatedHourOccurrence, MINUTE_MS } from "@/domain/time";
 import { type InstantRange, toTimeRange } from "@/domain/time-range";
 import type { Format } from "@/i18n/format";
 
-const CLOCK_CHANGE_MS = 60 * MINUTE_MS;
+const QUALIFIER_KEYS = { first: "capture.summerTime", second: "capture.winterTime" } as const;
 
 export interface IntervalLabel {
   /** "02:00–03:00" */
@@ -15,28 +15,11 @@ export interface IntervalLabel {
   readonly text: string;
 }
 
-function getWallClock(instant: string): string {
-  return instant.slice(0, 19);
-}
-
-function isSameWallClock(firstMs: number, secondMs: number): boolean {
-  return getWallClock(toInstant(firstMs)) === getWallClock(toInstant(secondMs));
-}
-
-function isRepeatedLater(epochMs: number): boolean {
-  return isSameWallClock(epochMs, epochMs + CLOCK_CHANGE_MS);
-}
-
-function getQualifier(startMs: number, t: TFunction): string | undefined {
-  if (isRepeatedLater(startMs)) return t("capture.summerTime");
-  return isRepeatedLater(startMs - CLOCK_CHANGE_MS) ? t("capture.winterTime") : undefined;
-}
-
 /** An end at the clock change reads 03:00 in the offset of the start, and 02:00 in its own. */
 function getDisplayedEnd(interval: InstantRange): string {
   const { startMs, endMs } = toTimeRange(interval);
-  if (!isRepeatedLater(endMs - MINUTE_MS)) return interval.end;
-  const wallClockStartMs = Date.parse(`${getWallClock(interval.start)}Z`);
+  if (getRepeatedHourOccurrence(endMs - MINUTE_MS) !== "first") return interval.end;
+  const wallClockStartMs = Date.parse(`${interval.start.slice(0, 19)}Z`);
   return new Date(wallClockStartMs + endMs - startMs).toISOString();
 }
 
@@ -46,6 +29,7 @@ export function getIntervalLabel(
   t: TFunction,
 ): IntervalLabel {
   const range = format.formatTimeRange(interval.start, getDisplayedEnd(interval));
-  const qualifier = getQualifier(toTimeRange(interval).startMs, t);
+  const occurrence = getRepeatedHourOccurrence(toTimeRange(interval).startMs);
+  const qualifier = occurrence && t(QUALIFIER_KEYS[occurrence]);
   return { range, qualifier, text: qualifier === undefined ? range : `${range} ${qualifier}` };
 }

@@ -1,9 +1,6 @@
-import { useState } from "react";
-
 import type { Interval } from "@/domain/day-record";
 import type { Failure, Result } from "@/domain/failure";
-import { useToast } from "@/ui/toast";
-import { useHaptic } from "@/ui/use-haptic";
+import { useCommandFeedback } from "@/features/forms/use-command-feedback";
 import { useSubmit } from "@/ui/use-submit";
 
 type IntervalCommand = () => Promise<Result<readonly Interval[]>>;
@@ -16,19 +13,12 @@ interface IntervalChange {
 
 /** Runs a command that replaces intervals, and passes the first new one to `onChanged`. */
 export function useIntervalChange(onChanged: (interval: Interval) => void): IntervalChange {
-  const showToast = useToast();
-  const playHaptic = useHaptic();
-  const [failure, setFailure] = useState<Failure>();
+  const { failure, reportResult } = useCommandFeedback();
   const { submit, isSubmitting } = useSubmit(
     async (command: IntervalCommand, successMessage: string) => {
       const result = await command();
-      if (!result.ok) {
-        playHaptic("error");
-        setFailure(result.failure);
-        return;
-      }
-      setFailure(undefined);
-      showToast(successMessage);
+      reportResult(result, successMessage);
+      if (!result.ok) return;
       const [interval] = result.value;
       if (interval !== undefined) onChanged(interval);
     },

@@ -1,21 +1,14 @@
-import type { TFunction } from "i18next";
-
 import type { LossReason } from "@/domain/machine";
 import { rankLosses } from "@/domain/pareto";
 import { MINUTE_MS } from "@/domain/time";
 import { toTimeRange } from "@/domain/time-range";
 import { floorUnexplainedMin } from "@/domain/totals";
-import type { Format } from "@/i18n/format";
+import type { TextContext } from "@/i18n/format";
 
 import type { IntervalSummary } from "./shift-summary";
 
 /** An interval that has been due for longer is labelled without its age. */
 const MAX_DUE_AGE_MIN = 12 * 60;
-
-interface TextContext {
-  readonly t: TFunction;
-  readonly format: Format;
-}
 
 /** The state of an interval without figures. */
 export function getStatusText(

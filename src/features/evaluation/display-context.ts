@@ -1,11 +1,7 @@
-import type { TFunction } from "i18next";
-
-import type { Format } from "@/i18n/format";
+import type { TextContext } from "@/i18n/format";
 import type { Colors } from "@/theme/colors";
 
 /** What turns figures into texts and shapes, on screen and in the report. */
-export interface DisplayContext {
-  readonly t: TFunction;
-  readonly format: Format;
+export interface DisplayContext extends TextContext {
   readonly colors: Colors;
 }

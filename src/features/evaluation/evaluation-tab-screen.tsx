@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PlantEvaluation } from "@/features/plant/plant-evaluation";
+import type { RawParams } from "@/features/shell/route-params";
 import { useAppState } from "@/store/store-hooks";
 import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
@@ -13,7 +14,6 @@ import { Screen } from "@/ui/screen";
 import { SelectButton } from "@/ui/select-button";
 
 import { MachineEvaluation } from "./machine-evaluation";
-import type { RawParams } from "./selection";
 import { updateSelection } from "./update-selection";
 
 const ALL_MACHINES = "";

@@ -10,6 +10,7 @@ import {
 import type { Machine } from "@/domain/machine";
 import { toLocalDay } from "@/domain/time";
 import { FailureState } from "@/features/failures/failure-state";
+import type { RawParams } from "@/features/shell/route-params";
 import { readPeriodData } from "@/store/evaluation-reads";
 import { useQuery } from "@/store/use-query";
 import { Button } from "@/ui/button";
@@ -22,7 +23,7 @@ import { FilterButtons } from "./filter-buttons";
 import { MachinePareto } from "./machine-pareto";
 import { MachineTrend } from "./machine-trend";
 import { formatDayList } from "./period-labels";
-import { type EvaluationView, parseSelection, type RawParams } from "./selection";
+import { type EvaluationView, parseSelection } from "./selection";
 import { useDisplayContext } from "./use-display-context";
 import { useEvaluationState } from "./use-evaluation-state";
 

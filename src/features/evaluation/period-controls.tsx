@@ -1,13 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import {
-  containsDay,
-  getNextPeriod,
-  getPreviousPeriod,
-  type Period,
-  PERIOD_KINDS,
-} from "@/domain/period";
+import { isDayInRange } from "@/domain/day-index";
+import { getNextPeriod, getPreviousPeriod, type Period, PERIOD_KINDS } from "@/domain/period";
 import { Button } from "@/ui/button";
 import { DayPicker } from "@/ui/day-picker";
 import { PeriodStepper } from "@/ui/period-stepper";
@@ -41,11 +36,11 @@ export function PeriodControls({
   const { fontScale } = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { period, day } = selection;
-  const isCurrent = containsDay(period, today);
+  const isCurrent = isDayInRange(today, period);
 
   // Without a `day`, the selection follows today across midnight.
   function selectPeriod(next: Period): void {
-    updateSelection({ day: containsDay(next, today) ? undefined : next.firstDay });
+    updateSelection({ day: isDayInRange(today, next) ? undefined : next.firstDay });
   }
 
   return (

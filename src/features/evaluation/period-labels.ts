@@ -1,7 +1,7 @@
 import type { Bucket, PeriodSums } from "@/domain/evaluation";
-import { HOUR_MS } from "@/domain/hour-spans";
 import { calculateOee } from "@/domain/oee";
 import { getIsoWeekNumber, type Period, type PeriodKind } from "@/domain/period";
+import { getRepeatedHourOccurrence, HOUR_MS } from "@/domain/time";
 import { type TimeRange, toTimeRange } from "@/domain/time-range";
 import type { Format } from "@/i18n/format";
 
@@ -53,19 +53,20 @@ export function formatDayList(days: readonly string[], format: Format): string {
   return [...names, ...(days.length > MAX_NAMED_DAY_COUNT ? ["…"] : [])].join(", ");
 }
 
-/** "A" and "B" mark the two passes of the hour that repeats when daylight saving ends. */
-function getRepeatSuffix(epochMs: number, { formatTime }: Format): string {
-  if (formatTime(epochMs + HOUR_MS) === formatTime(epochMs)) return "A";
-  return formatTime(epochMs - HOUR_MS) === formatTime(epochMs) ? "B" : "";
+/** "A" and "B" mark the two occurrences of the hour that repeats when daylight saving ends. */
+function getRepeatSuffix(epochMs: number): string {
+  const occurrence = getRepeatedHourOccurrence(epochMs);
+  if (occurrence === undefined) return "";
+  return occurrence === "first" ? "A" : "B";
 }
 
 export function formatHour(epochMs: number, format: Format): string {
-  return format.formatTime(epochMs).slice(0, 2) + getRepeatSuffix(epochMs, format);
+  return format.formatTime(epochMs).slice(0, 2) + getRepeatSuffix(epochMs);
 }
 
 export function formatClockRange({ startMs, endMs }: TimeRange, format: Format): string {
   return [startMs, endMs]
-    .map((epochMs) => `${format.formatTime(epochMs)} ${getRepeatSuffix(epochMs, format)}`.trim())
+    .map((epochMs) => `${format.formatTime(epochMs)} ${getRepeatSuffix(epochMs)}`.trim())
     .join("–");
 }
 

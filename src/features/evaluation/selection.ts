@@ -1,6 +1,6 @@
 import type { EvaluationFilter } from "@/domain/evaluation";
 import { getPeriod, type Period, PERIOD_KINDS, type PeriodKind } from "@/domain/period";
-import { isValidDay } from "@/domain/time";
+import { parseDayParam, parseTextParam, type RawParams } from "@/features/shell/route-params";
 
 /** Earlier days are not valid input, which keeps every period within four-digit years. */
 export const MIN_DAY = "2000-01-01";
@@ -17,8 +17,6 @@ export interface EvaluationParams {
   readonly productId?: string;
 }
 
-export type RawParams = Readonly<Record<string, string | string[] | undefined>>;
-
 export interface Selection {
   readonly view: EvaluationView;
   /** The day that stays in the period when its kind changes. */
@@ -27,25 +25,21 @@ export interface Selection {
   readonly filter: EvaluationFilter;
 }
 
-function parseText(param: RawParams[string]): string | undefined {
-  return typeof param === "string" && param !== "" ? param : undefined;
-}
-
 /** An invalid param gives its default: the trend of the week of `today`, without a filter. */
 export function parseSelection(
   params: RawParams,
   today: string,
   productIds: readonly string[],
 ): Selection {
-  const dayText = parseText(params.day) ?? "";
-  const day = isValidDay(dayText) && dayText >= MIN_DAY && dayText <= today ? dayText : today;
+  const requestedDay = parseDayParam(params.day) ?? today;
+  const day = MIN_DAY <= requestedDay && requestedDay <= today ? requestedDay : today;
   const periodKind = PERIOD_KINDS.find((kind) => kind === params.periodKind) ?? "week";
   return {
     view: params.view === "pareto" ? "pareto" : "trend",
     day,
     period: getPeriod(periodKind, day),
     filter: {
-      shiftName: parseText(params.shiftName),
+      shiftName: parseTextParam(params.shiftName),
       productId: productIds.find((id) => id === params.productId),
     },
   };

@@ -1,22 +1,11 @@
 import type { TFunction } from "i18next";
 
 import type { Action } from "@/domain/action";
-import { type DayRange, isDayInRange } from "@/domain/day-index";
 import { calculateEffectiveness, getShownChange } from "@/domain/effectiveness";
 
 import type { TableRow } from "./csv-columns";
 import { getLocalTime, getOffsetHours, toPercent } from "./csv-format";
 import type { CsvNames } from "./csv-names";
-
-/** Tells whether the action was created, still unfinished or completed within `range`. */
-export function isActionInRange(action: Action, range: DayRange): boolean {
-  const createdDay = action.createdAt.slice(0, 10);
-  const doneDay = action.doneAt?.slice(0, 10);
-  if (doneDay === undefined) return createdDay <= range.lastDay;
-  // A backdated completion can lie before the creation.
-  if (isDayInRange(createdDay, range) || isDayInRange(doneDay, range)) return true;
-  return createdDay < range.firstDay && doneDay > range.lastDay;
-}
 
 function getChangeRatio({ baselineTotals, resultTotals }: Action): number | null {
   if (baselineTotals === undefined || resultTotals === undefined) return null;

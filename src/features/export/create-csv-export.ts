@@ -1,14 +1,16 @@
+import { isActionInRange } from "@/domain/action";
 import { splitIntoChunks } from "@/domain/collection";
 import type { DayRange } from "@/domain/day-index";
-import { createSuccess, type Result } from "@/domain/failure";
+import { createFailure, type Result } from "@/domain/failure";
 import { getTranslator, type Language } from "@/i18n/translator";
 import type { AppStore, StoreContext } from "@/store/app-store";
 import { readExportDays, readMachineExportSource } from "@/store/export-reads";
-import { EXPORT_DIRECTORY } from "@/store/leftovers";
-import { type ProgressListener, runQuery } from "@/store/run-command";
+import type { ProgressOptions } from "@/store/progress-reporter";
+import { runQuery } from "@/store/run-command";
+import { EXPORT_DIRECTORY } from "@/store/stale-data";
 import { yieldToEventLoop } from "@/store/yield-to-event-loop";
 
-import { buildActionRow, isActionInRange } from "./action-rows";
+import { buildActionRow } from "./action-rows";
 import { TABLE_NAMES, type TableName } from "./csv-columns";
 import { createCsvFile, type CsvFile, type ExportedFile } from "./csv-file";
 import { createCsvNames, type CsvNames } from "./csv-names";
@@ -28,11 +30,6 @@ export interface CsvExport {
   readonly files: readonly ExportedFile[];
   /** The stored values that were left out. */
   readonly unreadableKeys: readonly string[];
-}
-
-interface ExportOptions {
-  readonly signal?: AbortSignal;
-  readonly onProgress?: ProgressListener;
 }
 
 type CsvFiles = { readonly [Name in TableName]: CsvFile<Name> };
@@ -122,8 +119,8 @@ async function writeFiles(
   store: AppStore,
   request: CsvExportRequest,
   files: CsvFiles,
-  { signal, onProgress }: ExportOptions,
-): Promise<Result<CsvExport | "cancelled">> {
+  { signal, onProgress }: ProgressOptions,
+): Promise<Result<CsvExport>> {
   const plan = await runQuery(store, (context) => startExport(store, context, request, files));
   if (!plan.ok) return plan;
   const { chunks } = plan.value;
@@ -134,7 +131,7 @@ async function writeFiles(
     unreadableKeys.push(...written.value);
     onProgress?.((index + 1) / chunks.length);
     await yieldToEventLoop();
-    if (signal?.aborted) return createSuccess("cancelled");
+    if (signal?.aborted) return createFailure({ code: "cancelled" });
   }
   return runQuery(store, async () => ({ files: await closeFiles(files), unreadableKeys }));
 }
@@ -146,11 +143,11 @@ async function writeFiles(
 export async function createCsvExport(
   store: AppStore,
   request: CsvExportRequest,
-  options: ExportOptions = {},
-): Promise<Result<CsvExport | "cancelled">> {
+  options: ProgressOptions = {},
+): Promise<Result<CsvExport>> {
   const files = createCsvFiles(store, request);
   const result = await writeFiles(store, request, files, options);
-  if (!result.ok || result.value === "cancelled") {
+  if (!result.ok) {
     for (const tableName of TABLE_NAMES) await files[tableName].discard();
   }
   return result;

@@ -103,7 +103,7 @@ function LoadedExportScreen({ earliestDay }: { readonly earliestDay: string }): 
           icon={isFormHidden ? undefined : FileExportIcon}
           label={t(state.status === "failed" ? "common.retry" : "export.start")}
           isDisabled={isReversed}
-          onPress={() => void startExport({ ...range, machineId, language })}
+          onPress={() => startExport({ ...range, machineId, language })}
         />
       )}
     </>

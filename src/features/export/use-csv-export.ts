@@ -1,8 +1,10 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 
 import type { Failure } from "@/domain/failure";
 import { useAppStore } from "@/store/store-hooks";
+import { useLongOperation } from "@/store/use-long-operation";
 import { useHaptic } from "@/ui/use-haptic";
+import { useSubmit } from "@/ui/use-submit";
 
 import { createCsvExport, type CsvExport, type CsvExportRequest } from "./create-csv-export";
 
@@ -14,7 +16,7 @@ export type ExportState =
 
 interface CsvExportControl {
   readonly state: ExportState;
-  readonly startExport: (request: CsvExportRequest) => Promise<void>;
+  readonly startExport: (request: CsvExportRequest) => void;
   readonly cancelExport: () => void;
   /** Drops a result or failure that no longer matches the form. */
   readonly clearResult: () => void;
@@ -26,43 +28,25 @@ const IDLE: ExportState = { status: "idle" };
 export function useCsvExport(): CsvExportControl {
   const store = useAppStore();
   const playHaptic = useHaptic();
-  const [state, setState] = useState<ExportState>(IDLE);
-  const controllerRef = useRef<AbortController>(null);
+  const { progress, runOperation } = useLongOperation();
+  const [outcome, setOutcome] = useState<ExportState>(IDLE);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  function updateProgress(ratio: number): void {
-    const percent = Math.floor(ratio * 100);
-    setState((previous) =>
-      previous.status === "running" && previous.percent === percent
-        ? previous
-        : { status: "running", percent },
-    );
-  }
-
-  async function startExport(request: CsvExportRequest): Promise<void> {
-    if (controllerRef.current !== null) return;
-    const controller = new AbortController();
-    controllerRef.current = controller;
-    updateProgress(0);
-    const options = { signal: controller.signal, onProgress: updateProgress };
-    const result = await createCsvExport(store, request, options);
-    controllerRef.current = null;
-    if (!result.ok) {
-      playHaptic("error");
-      setState({ status: "failed", failure: result.failure });
-    } else if (result.value === "cancelled") {
-      setState(IDLE);
-    } else {
+  const { submit: startExport } = useSubmit(async (request: CsvExportRequest) => {
+    setOutcome(IDLE);
+    const result = await runOperation((options) => createCsvExport(store, request, options));
+    if (result.ok) {
       playHaptic("success");
-      setState({ status: "finished", result: result.value });
+      setOutcome({ status: "finished", result: result.value });
+    } else if (result.failure.code !== "cancelled") {
+      playHaptic("error");
+      setOutcome({ status: "failed", failure: result.failure });
     }
-  }
+  });
 
   return {
-    state,
+    state: progress.percent === null ? outcome : { status: "running", percent: progress.percent },
     startExport,
-    cancelExport: () => controllerRef.current?.abort(),
-    clearResult: () => setState(IDLE),
+    cancelExport: progress.cancelOperation,
+    clearResult: () => setOutcome(IDLE),
   };
 }

@@ -1,16 +1,12 @@
-import type { TFunction } from "i18next";
-
 import type { Failure } from "@/domain/failure";
 import type { Machine } from "@/domain/machine";
 import { parseKey } from "@/domain/storage-keys";
-import type { Format } from "@/i18n/format";
+import type { TextContext } from "@/i18n/format";
 
 /** A path from a foreign archive can have 65,535 characters. */
 const MAX_PATH_LENGTH = 120;
 
-export interface DescriptionContext {
-  readonly t: TFunction;
-  readonly format: Format;
+export interface DescriptionContext extends TextContext {
   readonly machines: readonly Machine[];
 }
 

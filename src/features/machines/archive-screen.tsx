@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Machine } from "@/domain/machine";
-import { useCommandFeedback } from "@/features/setup/use-command-feedback";
+import { useCommandFeedback } from "@/features/forms/use-command-feedback";
 import { useFormat } from "@/i18n/use-format";
 import { unarchiveMachine } from "@/store/machine-commands";
 import { useAppState, useAppStore } from "@/store/store-hooks";

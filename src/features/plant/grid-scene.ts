@@ -1,7 +1,7 @@
 import type { Bucket } from "@/domain/evaluation";
-import { HOUR_MS } from "@/domain/hour-spans";
 import { calculateOee } from "@/domain/oee";
 import type { MachineResult } from "@/domain/plant";
+import { HOUR_MS } from "@/domain/time";
 import type { DisplayContext } from "@/features/evaluation/display-context";
 import { describeBucket, formatAxisLabel, formatHour } from "@/features/evaluation/period-labels";
 import { getOeeTone } from "@/features/oee/oee-display";

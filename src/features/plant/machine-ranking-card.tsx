@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { getLostMin, type MachineResult } from "@/domain/plant";
+import { getLostMin, getMaxLostMin, type MachineResult } from "@/domain/plant";
 import { useDisplayContext } from "@/features/evaluation/use-display-context";
 import { getTimeSplitSegments } from "@/features/oee/oee-display";
 import { spacing } from "@/theme/tokens";
@@ -26,8 +26,7 @@ export function MachineRankingCard({
   onSelect,
 }: MachineRankingCardProps): ReactElement {
   const { t, colors } = useDisplayContext();
-  // At least 1, so that a plant without any loss divides by no zero.
-  const maxLostMin = Math.max(1, ...results.map(({ totals }) => getLostMin(totals)));
+  const maxLostMin = getMaxLostMin(results);
   const legendItems = [
     { label: t("common.stopped"), color: colors.danger.fill },
     { label: t("common.slow"), color: colors.warning.fill },

@@ -7,7 +7,7 @@ import { loadPlantData, type PlantData } from "@/store/plant-reads";
 import { useAppState, useAppStore } from "@/store/store-hooks";
 import type { QueryState } from "@/store/use-query";
 
-interface Answer {
+interface QueryResponse {
   readonly periodKey: string;
   readonly dataVersion: number;
   readonly result: Result<PlantData>;
@@ -30,12 +30,12 @@ export function usePlantData({ kind, firstDay, lastDay }: Period): PlantQuerySta
   const store = useAppStore();
   const dataVersion = useAppState((state) => state.dataVersion);
   const isFocused = useIsFocused();
-  const [answer, setAnswer] = useState<Answer>();
+  const [response, setResponse] = useState<QueryResponse>();
   const [progress, setProgress] = useState<Progress>();
   const periodKey = `${kind}/${firstDay}`;
-  const result = answer?.periodKey === periodKey ? answer.result : undefined;
+  const result = response?.periodKey === periodKey ? response.result : undefined;
   const isLoading = result === undefined;
-  const isCurrent = !isLoading && answer?.dataVersion === dataVersion;
+  const isCurrent = !isLoading && response?.dataVersion === dataVersion;
 
   useEffect(() => {
     if (!isFocused || isCurrent) return undefined;
@@ -46,7 +46,7 @@ export function usePlantData({ kind, firstDay, lastDay }: Period): PlantQuerySta
     void loadPlantData(store, { kind, firstDay, lastDay }, { signal, onProgress }).then(
       (loaded) => {
         if (signal.aborted) return;
-        setAnswer({ periodKey, dataVersion, result: loaded });
+        setResponse({ periodKey, dataVersion, result: loaded });
         setProgress(undefined);
       },
     );
@@ -57,5 +57,5 @@ export function usePlantData({ kind, firstDay, lastDay }: Period): PlantQuerySta
     return { status: "loading", ratio: progress?.periodKey === periodKey ? progress.ratio : 0 };
   }
   if (result.ok) return { status: "ready", value: result.value };
-  return { status: "failed", failure: result.failure, retry: () => setAnswer(undefined) };
+  return { status: "failed", failure: result.failure, retry: () => setResponse(undefined) };
 }

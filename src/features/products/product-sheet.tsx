@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import type { Product } from "@/domain/machine";
 import { useFailureText } from "@/features/failures/use-failure-text";
+import { useCommandFeedback } from "@/features/forms/use-command-feedback";
+import { useDraft } from "@/features/forms/use-draft";
+import { useValidation } from "@/features/forms/use-validation";
 import { CorrectionDialog } from "@/features/setup/correction-dialog";
 import { CycleField } from "@/features/setup/cycle-field";
 import { SheetButtons } from "@/features/setup/sheet-buttons";
-import { useCommandFeedback } from "@/features/setup/use-command-feedback";
-import { useDraft } from "@/features/setup/use-draft";
-import { useValidation } from "@/features/setup/use-validation";
 import type { CorrectionOptions } from "@/store/cycle-correction";
 import { deleteProduct, saveProduct } from "@/store/product-commands";
 import type { ProductCatalog } from "@/store/setup-reads";

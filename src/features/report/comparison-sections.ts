@@ -1,5 +1,5 @@
 import { calculateOee, getTargetGapPoints } from "@/domain/oee";
-import { compareShifts, getLostMin, rankByLostTime } from "@/domain/plant";
+import { compareShifts, getLostMin, getMaxLostMin, rankByLostTime } from "@/domain/plant";
 import type { Totals } from "@/domain/totals";
 import type { DisplayContext } from "@/features/evaluation/display-context";
 import { formatPeriod, formatShortDuration } from "@/features/evaluation/period-labels";
@@ -53,11 +53,6 @@ function listCells(
     oee === null ? NO_VALUE : formatShortDuration(lostMin, format),
     renderBar([{ ratio: lostMin / maxLostMin, color: colors.textSecondary }]),
   ];
-}
-
-/** At least 1, so that a plant without any loss divides by no zero. */
-function getMaxLostMin(rows: readonly Pick<ComparisonRow, "totals">[]): number {
-  return Math.max(1, ...rows.map(({ totals }) => getLostMin(totals)));
 }
 
 export function renderMachineRanking({ period, results }: Report, display: DisplayContext): Markup {

@@ -1,4 +1,4 @@
-import type { Action } from "@/domain/action";
+import { type Action, isActionInRange } from "@/domain/action";
 import type { Breakdown } from "@/domain/day-record";
 import { WINDOW_DAY_COUNT } from "@/domain/effectiveness";
 import { sumRows } from "@/domain/evaluation";
@@ -7,7 +7,6 @@ import { getPreviousPeriod, type Period } from "@/domain/period";
 import { type MachineResult, sumMachineTotals, sumPlant } from "@/domain/plant";
 import { addDays } from "@/domain/time";
 import { sumBreakdownTotals } from "@/domain/totals";
-import { isActionInRange } from "@/features/export/action-rows";
 import { evaluateMachines } from "@/features/plant/plant-results";
 import type { AppStore } from "@/store/app-store";
 import { readPeriodData } from "@/store/evaluation-reads";

@@ -5,14 +5,14 @@ import { removeById } from "@/domain/collection";
 import { LOSS_CATEGORIES } from "@/domain/machine";
 import { type ReasonSetup, validateReason } from "@/domain/machine-setup";
 import { useFailureText } from "@/features/failures/use-failure-text";
+import { useDraft } from "@/features/forms/use-draft";
+import { useValidation } from "@/features/forms/use-validation";
 import { SelectField } from "@/ui/select-field";
 import { Sheet } from "@/ui/sheet";
 import { TextField } from "@/ui/text-field";
 
 import { ColourField } from "./colour-field";
 import { SheetButtons } from "./sheet-buttons";
-import { useDraft } from "./use-draft";
-import { useValidation } from "./use-validation";
 
 interface ReasonSheetProps {
   readonly reason: ReasonSetup;

@@ -1,15 +1,13 @@
 import type { TFunction } from "i18next";
 
 import { ALL_WEEKDAYS } from "@/domain/machine";
-import { getShiftSpan, type MinuteSpan, type ShiftPattern } from "@/domain/schedule";
+import { getShiftSpan, type MinuteSpan, type ShiftPattern, type TimeSpan } from "@/domain/schedule";
 import { DAY_MIN } from "@/domain/time";
 import type { Format } from "@/i18n/format";
 
 const MIN_WEEKDAY_RANGE_LENGTH = 3;
 
-type ShiftTimes = Pick<ShiftPattern, "start" | "end">;
-
-export function formatShiftTimes({ start, end }: ShiftTimes): string {
+export function formatShiftTimes({ start, end }: TimeSpan): string {
   return `${start}–${end}`;
 }
 
@@ -35,7 +33,7 @@ export function describeBreaks({ breaks }: ShiftPattern, t: TFunction): string {
   return t("setup.shifts.breakTimes", { count: breaks.length, times });
 }
 
-export function describeShiftLength(shift: ShiftTimes, t: TFunction, format: Format): string {
+export function describeShiftLength(shift: TimeSpan, t: TFunction, format: Format): string {
   const { startMin, endMin } = getShiftSpan(shift);
   const duration = format.formatDuration(endMin - startMin);
   return endMin > DAY_MIN ? t("setup.shifts.endsNextDay", { duration }) : duration;
@@ -53,7 +51,7 @@ export function countEntriesPerShift(
 }
 
 /** The shift on a 24-hour scale: one span, or two if it crosses midnight. */
-export function listTimelineSpans(shift: ShiftTimes): MinuteSpan[] {
+export function listTimelineSpans(shift: TimeSpan): MinuteSpan[] {
   const { startMin, endMin } = getShiftSpan(shift);
   if (endMin <= DAY_MIN) return [{ startMin, endMin }];
   return [

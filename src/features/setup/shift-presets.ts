@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 
 import { ALL_WEEKDAYS } from "@/domain/machine";
-import type { ShiftPattern } from "@/domain/schedule";
+import type { ShiftPattern, TimeSpan } from "@/domain/schedule";
 import { getNameKey } from "@/domain/typed-input";
 
 const EARLY_SHIFT = { nameKey: "early", start: "06:00", end: "14:00" } as const;
@@ -22,15 +22,13 @@ export interface DefaultsContext {
   readonly createId: () => string;
 }
 
-type ShiftTimes = Pick<ShiftPattern, "start" | "end">;
-
-function hasSameTimes(first: ShiftTimes, second: ShiftTimes): boolean {
+function hasSameTimes(first: TimeSpan, second: TimeSpan): boolean {
   return first.start === second.start && first.end === second.end;
 }
 
 export function findShiftPreset(shifts: readonly ShiftPattern[]): ShiftPreset | undefined {
   return SHIFT_PRESETS.find((preset) => {
-    const templates: readonly ShiftTimes[] = TEMPLATES_BY_PRESET[preset];
+    const templates: readonly TimeSpan[] = TEMPLATES_BY_PRESET[preset];
     return (
       templates.length === shifts.length &&
       templates.every((template) => shifts.some((shift) => hasSameTimes(shift, template)))

@@ -6,6 +6,8 @@ import { ALL_WEEKDAYS } from "@/domain/machine";
 import { validateShift } from "@/domain/machine-setup";
 import type { ShiftPattern } from "@/domain/schedule";
 import { useFailureText } from "@/features/failures/use-failure-text";
+import { useDraft } from "@/features/forms/use-draft";
+import { useValidation } from "@/features/forms/use-validation";
 import { useFormat } from "@/i18n/use-format";
 import { Chip } from "@/ui/chip";
 import { Field } from "@/ui/field";
@@ -17,8 +19,6 @@ import { BreakFields } from "./break-fields";
 import { SheetButtons } from "./sheet-buttons";
 import { toggleWeekday } from "./shift-drafts";
 import { ShiftTimeFields } from "./shift-time-fields";
-import { useDraft } from "./use-draft";
-import { useValidation } from "./use-validation";
 
 interface ShiftSheetProps {
   readonly shift: ShiftPattern;

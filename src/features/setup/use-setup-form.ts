@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { removeById } from "@/domain/collection";
 import type { Failure, Result } from "@/domain/failure";
 import type { MachineSetup } from "@/domain/machine-setup";
+import { useCommandFeedback } from "@/features/forms/use-command-feedback";
+import { useDraft } from "@/features/forms/use-draft";
+import { useValidation } from "@/features/forms/use-validation";
 import { useAppState } from "@/store/store-hooks";
 import { useDiscardGuard } from "@/ui/use-discard-guard";
 
 import { parseSetupForm, type SetupForm } from "./setup-form";
-import { useCommandFeedback } from "./use-command-feedback";
-import { useDraft } from "./use-draft";
-import { useValidation } from "./use-validation";
 
 export interface SetupFormState {
   readonly form: SetupForm;

@@ -106,7 +106,7 @@ test("a cancelled export leaves no file", async () => {
 
   const result = await createCsvExport(testStore.store, buildRequest(), options);
 
-  expect(result).toEqual({ ok: true, value: "cancelled" });
+  expect(result).toEqual({ ok: false, failure: { code: "cancelled" } });
   expect(listCachePaths(testStore)).toEqual([]);
 });
 

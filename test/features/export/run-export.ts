@@ -25,9 +25,7 @@ export async function runExport(
   { store }: TestStore,
   overrides?: Partial<CsvExportRequest>,
 ): Promise<CsvExport> {
-  const result = unwrapResult(await createCsvExport(store, buildRequest(overrides)));
-  if (result === "cancelled") throw new Error("Expected a finished export, got a cancelled one");
-  return result;
+  return unwrapResult(await createCsvExport(store, buildRequest(overrides)));
 }
 
 /** The text includes the byte order mark. */

@@ -1,11 +1,7 @@
+import type { BreakdownPhoto } from "@/domain/breakdown-form-values";
 import type { Breakdown, LossEntry } from "@/domain/day-record";
 import type { Result } from "@/domain/failure";
-import {
-  type BreakdownPhoto,
-  deleteBreakdown,
-  endBreakdown,
-  saveBreakdown,
-} from "@/store/breakdown-commands";
+import { deleteBreakdown, endBreakdown, saveBreakdown } from "@/store/breakdown-commands";
 
 import { NEW_PHOTO } from "../../support/test-breakdowns";
 import { createId, findReasonId, listRecords, type Operation, type Step } from "./simulation";

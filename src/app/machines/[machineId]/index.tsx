@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { isValidDay } from "@/domain/time";
 import { DashboardScreen } from "@/features/dashboard/dashboard-screen";
+import { parseDayParam } from "@/features/shell/route-params";
 
 type DashboardParams = Partial<Record<"machineId" | "productionDay" | "shiftId", string>>;
 
 export default function DashboardRoute(): ReactElement {
-  const { machineId = "", productionDay = "", shiftId } = useLocalSearchParams<DashboardParams>();
-  const selection = isValidDay(productionDay) ? { productionDay, shiftId } : undefined;
+  const { machineId = "", shiftId, ...params } = useLocalSearchParams<DashboardParams>();
+  const productionDay = parseDayParam(params.productionDay);
+  const selection = productionDay === undefined ? undefined : { productionDay, shiftId };
   return <DashboardScreen machineId={machineId} selection={selection} />;
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
-import type { ProgressOptions } from "@/store/progress-reporter";
-import { useAppStore } from "@/store/store-hooks";
+import type { ProgressOptions } from "./progress-reporter";
+import { useAppStore } from "./store-hooks";
 
 export interface OperationProgress {
   /** `null` while no operation is running. */

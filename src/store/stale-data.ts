@@ -8,7 +8,7 @@ import { runTask } from "./run-command";
 export const EXPORT_DIRECTORY = "exports";
 
 /** Removes the inactive database and old exports. Every start does, so callers can ignore the result. */
-export function removeLeftovers(store: AppStore): Promise<Result> {
+export function removeStaleData(store: AppStore): Promise<Result> {
   return runTask(store, async ({ services, databaseName }) => {
     await clearInactiveDatabase(services, databaseName);
     await services.cacheFiles.removeDirectory(EXPORT_DIRECTORY);
