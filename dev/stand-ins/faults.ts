@@ -50,6 +50,8 @@ export function suspendReads(services: Services): Services {
 function isHistoryKey(key: string, today: string): boolean {
   const { kind, period } = parseKey(key);
   if (kind === "day" && period !== undefined) return period < addDays(today, -RECENT_DAY_COUNT);
+  // Start-up finds an ongoing breakdown in the log of the current month.
+  if (kind === "breakdownLog") return period !== today.slice(0, 7);
   return kind === "actions" || period !== undefined;
 }
 

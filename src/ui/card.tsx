@@ -8,6 +8,13 @@ import { Icon, type IconSource } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
+/** For a list card that runs to the bottom edge of a phone, below the floating button. */
+export const OPEN_ENDED_CARD_STYLE: ViewStyle = {
+  borderBottomWidth: 0,
+  borderBottomLeftRadius: 0,
+  borderBottomRightRadius: 0,
+};
+
 interface CardContentProps {
   readonly title?: string;
   readonly subtitle?: string;

@@ -4,10 +4,11 @@ import { View, type DimensionValue, type StyleProp, type ViewStyle } from "react
 
 import { useTheme } from "@/theme/theme-provider";
 import { radii, spacing } from "@/theme/tokens";
+import { useLayout } from "@/theme/use-layout";
 
 import { Card } from "./card";
 import { FadeIn } from "./fade-in";
-import { Column } from "./stack";
+import { Column, Row } from "./stack";
 
 interface SkeletonProps {
   readonly width?: DimensionValue;
@@ -52,5 +53,25 @@ export function SkeletonCard({ rowCount = 3 }: { readonly rowCount?: number }) {
         </Column>
       ))}
     </Card>
+  );
+}
+
+/** A list, with the cards of the selected item beside it where the window has two panes. */
+export function ListDetailSkeleton() {
+  const { hasTwoPanes } = useLayout();
+  return (
+    <SkeletonGroup>
+      <Row gap="lg" align="flex-start">
+        <Column flex={2}>
+          <SkeletonCard rowCount={7} />
+        </Column>
+        {hasTwoPanes && (
+          <Column gap="lg" flex={3}>
+            <SkeletonCard rowCount={4} />
+            <SkeletonCard rowCount={2} />
+          </Column>
+        )}
+      </Row>
+    </SkeletonGroup>
   );
 }

@@ -136,7 +136,7 @@ defineShot({
 defineShot({
   name: "breakdown-log-read-error",
   state: "other",
-  url: "/breakdowns",
+  url: "/machines/press-1/breakdowns?firstDay=2026-12-01&lastDay=2026-12-31",
   scenario: "failed-reads",
 });
 defineShot({
@@ -220,7 +220,7 @@ defineShot({
   state: "other",
   url: "/machines/press-1/breakdowns/missing",
 });
-defineShot({ name: "breakdown-detail-ongoing", state: "other", url: ONGOING_URL });
+defineShot({ name: "breakdown-detail-ongoing", state: "full", url: ONGOING_URL });
 defineShot({
   name: "breakdown-detail-missing-photo",
   state: "other",
@@ -236,6 +236,6 @@ defineShot({
 defineShot({
   name: "breakdown-detail-read-error",
   state: "other",
-  url: ONGOING_URL,
+  url: "/machines/press-1/breakdowns/older",
   scenario: "failed-reads",
 });

@@ -30,8 +30,8 @@ export function getEffectOutcome(comparison: Comparison): EffectOutcome {
 export function formatLossRate(totals: WindowTotals, { t, format }: TextContext): string {
   const lossPerHour = getLossPerHour(totals);
   if (lossPerHour === undefined) return NO_VALUE;
-  // With one decimal, a drop from 0.14 to 0.09 would read as 0.1 to 0.1.
-  const fractionDigits = lossPerHour > 0 && lossPerHour < 1 ? 2 : 1;
+  // With one decimal, small rates contradict the change: 1.16 to 1.34 (+16%) reads as 1.2 to 1.3.
+  const fractionDigits = lossPerHour > 0 && lossPerHour < 2 ? 2 : 1;
   return t("actions.effect.rate", { value: format.formatDecimal(lossPerHour, fractionDigits) });
 }
 

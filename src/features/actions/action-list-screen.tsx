@@ -6,13 +6,14 @@ import { useTranslation } from "react-i18next";
 import type { Action } from "@/domain/action";
 import { toLocalDay } from "@/domain/time";
 import { FailureState } from "@/features/failures/failure-state";
+import { NoMachineState } from "@/features/machines/no-machine-state";
 import { readActions } from "@/store/action-reads";
 import { useAppState, useNowMs } from "@/store/store-hooks";
 import { useQuery } from "@/store/use-query";
 import { useLayout } from "@/theme/use-layout";
 import { EmptyState } from "@/ui/empty-state";
 import { Screen } from "@/ui/screen";
-import { SkeletonCard, SkeletonGroup } from "@/ui/skeleton";
+import { ListDetailSkeleton } from "@/ui/skeleton";
 import { Column, Row } from "@/ui/stack";
 import { useDiscardGuard } from "@/ui/use-discard-guard";
 
@@ -27,7 +28,6 @@ import { getActionHref } from "./action-href";
 import { ActionList } from "./action-list";
 import { ActionPane } from "./action-pane";
 import { MachineFilter, NewActionButton } from "./list-controls";
-import { NoMachineState } from "./no-machine-state";
 import { StatusChips } from "./status-chips";
 import { UnreadableActionsNotice } from "./unreadable-actions-notice";
 import { useActionSelection } from "./use-action-selection";
@@ -88,6 +88,7 @@ export function ActionListScreen({
   );
   const subtitle = [machineName, ...countTexts].filter(Boolean).join(" · ");
   const hasActions = actions.length > 0;
+  const listBody = isPhone ? "list" : "fixed";
 
   return (
     <Screen
@@ -111,17 +112,15 @@ export function ActionListScreen({
           )}
         </>
       }
-      actions={hasActions && isPhone && <NewActionButton machineId={machineId} isExpanded />}
-      body={hasActions ? "fixed" : "scroll"}
+      floatingAction={hasActions && isPhone && <NewActionButton machineId={machineId} />}
+      body={hasActions ? listBody : "scroll"}
     >
       {machineId === null && <UnreadableActionsNotice />}
-      {query.status === "loading" && (
-        <SkeletonGroup>
-          <SkeletonCard rowCount={6} />
-        </SkeletonGroup>
-      )}
+      {query.status === "loading" && <ListDetailSkeleton />}
       {query.status === "failed" && <FailureState failure={query.failure} onRetry={query.retry} />}
-      {query.status === "ready" && lacksMachines && <NoMachineState />}
+      {query.status === "ready" && lacksMachines && (
+        <NoMachineState message={t("actions.list.noMachineMessage")} />
+      )}
       {query.status === "ready" && !lacksMachines && !hasActions && (
         <EmptyState
           icon={Task01Icon}

@@ -5,9 +5,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Action } from "@/domain/action";
+import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
-import { Card } from "@/ui/card";
+import { Card, OPEN_ENDED_CARD_STYLE } from "@/ui/card";
 import { EmptyState } from "@/ui/empty-state";
+import { FLOATING_ACTION_CLEARANCE } from "@/ui/screen";
 import { ScrollPane } from "@/ui/scroll-pane";
 
 import { ActionRow } from "./action-row";
@@ -24,8 +26,9 @@ interface ActionListProps {
 export function ActionList(props: ActionListProps): ReactElement {
   const { actions, selectedId, isMachineHidden, onActionPress, onShowAll } = props;
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   return (
-    <Card isFlush style={styles.card}>
+    <Card isFlush style={[styles.card, isPhone && OPEN_ENDED_CARD_STYLE]}>
       {actions.length === 0 ? (
         <ScrollPane>
           <EmptyState
@@ -40,6 +43,7 @@ export function ActionList(props: ActionListProps): ReactElement {
         <FlashList
           data={actions}
           keyExtractor={({ id }) => id}
+          contentContainerStyle={{ paddingBottom: isPhone ? FLOATING_ACTION_CLEARANCE : 0 }}
           keyboardShouldPersistTaps="handled"
           // The default keeps the first visible row in place, which hides a new first row.
           maintainVisibleContentPosition={{ disabled: true }}

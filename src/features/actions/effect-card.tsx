@@ -67,7 +67,7 @@ export function EffectCard({ action, onReopen }: EffectCardProps): ReactElement 
   const chartOptions = { windows, markerLabel, startedDayCount, resultColor, colors, t, format };
   const reopenButton = { label: t("actions.reopening.button"), onPress: onReopen };
   return (
-    <Card title={title} trailing={<Badge {...badge} />}>
+    <Card title={title} trailing={<Badge {...badge} />} style={styles.card}>
       <Row gap="lg" isWrapping>
         <Column accessible style={styles.change}>
           <Text variant="figure" tone={action.status === "done" ? "primary" : badge.tone}>
@@ -100,6 +100,7 @@ export function EffectCard({ action, onReopen }: EffectCardProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   change: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_CHANGE_WIDTH },
   rates: { flexShrink: 1, columnGap: spacing.xxl, rowGap: spacing.sm },
 });

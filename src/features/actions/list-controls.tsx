@@ -16,13 +16,11 @@ interface NewActionButtonProps {
   /** Preselects the machine in the form. */
   readonly machineId: string | null;
   readonly variant?: ButtonVariant;
-  readonly isExpanded?: boolean;
 }
 
 export function NewActionButton({
   machineId,
   variant = "filled",
-  isExpanded,
 }: NewActionButtonProps): ReactElement {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
@@ -33,7 +31,6 @@ export function NewActionButton({
       size={isPhone ? "large" : "regular"}
       icon={Add01Icon}
       label={t("actions.newAction")}
-      isExpanded={isExpanded}
       onPress={() => router.push({ pathname: "/actions/new", params })}
     />
   );

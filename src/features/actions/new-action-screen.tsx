@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { toLocalDay } from "@/domain/time";
+import { NoMachineState } from "@/features/machines/no-machine-state";
 import { useServices } from "@/platform/services-context";
 import { useAppState, useNowMs } from "@/store/store-hooks";
 import { Screen } from "@/ui/screen";
@@ -13,7 +14,6 @@ import { ActionFormScreen } from "./action-form-screen";
 import { type ActionDraft, createFormValues, isDraftDirty } from "./action-form-values";
 import { BaselineCard, EmptyBaselineCard } from "./baseline-card";
 import { DetailsCard } from "./details-card";
-import { NoMachineState } from "./no-machine-state";
 import { StatusCard } from "./status-card";
 import { useActionForm } from "./use-action-form";
 
@@ -46,7 +46,7 @@ export function NewActionScreen({ machineId, reasonId }: NewActionScreenProps): 
   if (machines.length === 0) {
     return (
       <Screen title={t("actions.newAction")} leading="close">
-        <NoMachineState />
+        <NoMachineState message={t("actions.list.noMachineMessage")} />
       </Screen>
     );
   }

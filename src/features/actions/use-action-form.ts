@@ -67,7 +67,7 @@ export function useActionForm(options: ActionFormOptions): ActionForm {
   async function handleSave(): Promise<void> {
     if (!parsed.ok) {
       setAreFailuresVisible(true);
-      showToast(t("actions.form.invalid"), "danger");
+      showToast(t("common.checkFields"), "danger");
       return;
     }
     const result = await saveAction(store, parsed.value, { isNew });

@@ -12,8 +12,12 @@ export function BreakdownDetailScreen(reference: BreakdownReference): ReactEleme
   const { t } = useTranslation();
   const runIfFocused = useFocusGuard();
   return (
-    <Screen title={t("common.breakdown")} leading="back" isNarrow>
-      <BreakdownDetail reference={reference} onDeleted={() => runIfFocused(navigateBack)} />
+    <Screen title={t("common.breakdown")} leading="back">
+      <BreakdownDetail
+        reference={reference}
+        isFullWidth
+        onDeleted={() => runIfFocused(navigateBack)}
+      />
     </Screen>
   );
 }

@@ -10,12 +10,14 @@ import { readBreakdownDetail } from "@/store/breakdown-allocation-reads";
 import { useMachine, useNowMs } from "@/store/store-hooks";
 import { usePhotoFileUri } from "@/store/use-photo-file-uri";
 import { useQuery } from "@/store/use-query";
+import { useLayout } from "@/theme/use-layout";
 import { Card } from "@/ui/card";
 import { Divider } from "@/ui/divider";
 import { Dot } from "@/ui/dot";
 import { SkeletonCard, SkeletonGroup } from "@/ui/skeleton";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
+import { TwoPane } from "@/ui/two-pane";
 
 import { AllocationRows } from "./allocation-rows";
 import { BreakdownActions } from "./breakdown-actions";
@@ -30,20 +32,28 @@ import { useReasonLabel } from "./use-reason-label";
 const PHONE_COLUMN_COUNT = 2;
 // Three tiles fit the detail pane of a 1,280 dp tablet.
 const TABLET_TILE_SIZE = 184;
+const REPORT_PANE_RATIO = 0.6;
 
 interface BreakdownDetailProps {
   readonly reference: BreakdownReference;
+  /** Puts the intervals beside the report where the window has room for two panes. */
+  readonly isFullWidth?: boolean;
   readonly onDeleted?: () => void;
 }
 
 /** The cards of one breakdown, for a scrolling screen or pane. */
-export function BreakdownDetail({ reference, onDeleted }: BreakdownDetailProps): ReactElement {
+export function BreakdownDetail({
+  reference,
+  isFullWidth = false,
+  onDeleted,
+}: BreakdownDetailProps): ReactElement {
   const { t } = useTranslation();
   const { machineId, id } = reference;
   const query = useQuery(readBreakdownDetail, { machineId, id }, useNowMs());
   const detail = useLatestValue(query);
   // The user's own deletion must not flash the not-found state before the screen closes.
   const [isDeleting, setIsDeleting] = useState(false);
+  const growingStyle = useLayout().hasTwoPanes && styles.growing;
   if (query.status === "failed" && !isDeleting) {
     return <FailureState failure={query.failure} onRetry={query.retry} />;
   }
@@ -57,22 +67,34 @@ export function BreakdownDetail({ reference, onDeleted }: BreakdownDetailProps):
   }
 
   const { breakdown, allocation } = detail;
+  const reportCard = (
+    <Card style={isFullWidth && growingStyle}>
+      <Summary breakdown={breakdown} elapsedMin={allocation.elapsedMin} />
+      <Divider />
+      <Report breakdown={breakdown} />
+      <BreakdownActions
+        breakdown={breakdown}
+        onDeletingChange={setIsDeleting}
+        onDeleted={onDeleted}
+      />
+    </Card>
+  );
+  const intervalsCard = (
+    <Card title={t("breakdowns.allocation.title")} isFlush style={growingStyle}>
+      <AllocationRows allocation={allocation} hasLinks />
+    </Card>
+  );
   return (
     <>
       {allocation.isOngoing && <OngoingBreakdownNotice machineId={machineId} hasLink={false} />}
-      <Card>
-        <Summary breakdown={breakdown} elapsedMin={allocation.elapsedMin} />
-        <Divider />
-        <Report breakdown={breakdown} />
-        <BreakdownActions
-          breakdown={breakdown}
-          onDeletingChange={setIsDeleting}
-          onDeleted={onDeleted}
-        />
-      </Card>
-      <Card title={t("breakdowns.allocation.title")} isFlush style={styles.lastCard}>
-        <AllocationRows allocation={allocation} hasLinks />
-      </Card>
+      {isFullWidth ? (
+        <TwoPane start={reportCard} end={intervalsCard} startRatio={REPORT_PANE_RATIO} />
+      ) : (
+        <>
+          {reportCard}
+          {intervalsCard}
+        </>
+      )}
     </>
   );
 }
@@ -143,4 +165,4 @@ function Report({ breakdown }: { readonly breakdown: Breakdown }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ shrinking: { flexShrink: 1 }, lastCard: { flexGrow: 1 } });
+const styles = StyleSheet.create({ shrinking: { flexShrink: 1 }, growing: { flexGrow: 1 } });

@@ -1,14 +1,11 @@
-import Factory01Icon from "@hugeicons/core-free-icons/Factory01Icon";
-import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NO_BREAKDOWN_FILTER } from "@/domain/breakdown-log";
 import { NotFoundScreen } from "@/features/failures/not-found-screen";
+import { NoMachineState } from "@/features/machines/no-machine-state";
 import { useAppState } from "@/store/store-hooks";
 import { useLayout } from "@/theme/use-layout";
-import { Button } from "@/ui/button";
-import { EmptyState } from "@/ui/empty-state";
 import { Screen } from "@/ui/screen";
 
 import { LogContent } from "./log-content";
@@ -30,17 +27,7 @@ export function BreakdownLogScreen(params: LogParams): ReactElement {
   if (machines.length === 0) {
     return (
       <Screen title={t("common.breakdowns")}>
-        <EmptyState
-          icon={Factory01Icon}
-          title={t("common.noMachines")}
-          message={t("breakdowns.log.noMachineMessage")}
-        >
-          <Button
-            label={t("common.addMachine")}
-            variant="filled"
-            onPress={() => router.push("/machines/new")}
-          />
-        </EmptyState>
+        <NoMachineState message={t("breakdowns.log.noMachineMessage")} />
       </Screen>
     );
   }

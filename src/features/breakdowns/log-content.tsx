@@ -10,11 +10,11 @@ import { FailureState } from "@/features/failures/failure-state";
 import { useFormat } from "@/i18n/use-format";
 import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
-import { Card } from "@/ui/card";
+import { Card, OPEN_ENDED_CARD_STYLE } from "@/ui/card";
 import { EmptyState } from "@/ui/empty-state";
 import { Notice } from "@/ui/notice";
 import { ScrollPane } from "@/ui/scroll-pane";
-import { SkeletonCard, SkeletonGroup } from "@/ui/skeleton";
+import { ListDetailSkeleton } from "@/ui/skeleton";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 
@@ -51,10 +51,10 @@ export function LogContent({ filter, onClearFilter }: LogContentProps): ReactEle
     );
   if (log === undefined || (log.entries.length === 0 && nextMonth !== null)) {
     return (
-      <SkeletonGroup>
-        <SkeletonCard rowCount={6} />
+      <>
+        <ListDetailSkeleton />
         {progress}
-      </SkeletonGroup>
+      </>
     );
   }
 
@@ -78,7 +78,7 @@ export function LogContent({ filter, onClearFilter }: LogContentProps): ReactEle
         <EmptyLog onClearFilter={onClearFilter} />
       ) : (
         <Row gap="lg" align="stretch" flex={1}>
-          <Card isFlush style={[styles.list, isPhone && styles.openEndedList]}>
+          <Card isFlush style={[styles.list, isPhone && OPEN_ENDED_CARD_STYLE]}>
             <LogList
               key={filterKey}
               entries={entries}
@@ -126,7 +126,5 @@ function EmptyLog({ onClearFilter }: Pick<LogContentProps, "onClearFilter">): Re
 
 const styles = StyleSheet.create({
   list: { flex: 4 },
-  // On a phone the list runs to the bottom edge, below the floating button.
-  openEndedList: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   detail: { flex: 5 },
 });

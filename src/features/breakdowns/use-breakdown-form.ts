@@ -64,7 +64,7 @@ export function useBreakdownForm(
     setHasSubmitted(true);
     if (!parsed.ok) {
       // The field with the error may be scrolled out of view.
-      showToast(t("breakdowns.form.checkFields"), "danger");
+      showToast(t("common.checkFields"), "danger");
       return;
     }
     const result = await runWithSameStopQuestion((options) =>

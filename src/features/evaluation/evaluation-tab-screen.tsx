@@ -65,6 +65,7 @@ function NoMachinesScreen(): ReactElement {
       >
         <Button
           variant="filled"
+          size="large"
           icon={Add01Icon}
           label={t("common.addMachine")}
           onPress={() => router.push("/machines/new")}

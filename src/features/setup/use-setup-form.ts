@@ -50,7 +50,8 @@ export function useSetupForm(initialForm: SetupForm): SetupFormState {
     updateForm,
     isDirty,
     failures: visibleFailures,
-    errorMessage: failureMessage ?? (visibleFailures.length > 0 ? t("setup.notSaved") : undefined),
+    errorMessage:
+      failureMessage ?? (visibleFailures.length > 0 ? t("common.checkFields") : undefined),
     validateForm,
     handleResult,
   };

@@ -17,7 +17,7 @@ export const actionsTexts: Translation<typeof english> = {
     due: "Termin {{date}}",
   },
   list: {
-    openCount: "{{count}}\u00A0zu erledigen",
+    openCount: "{{count}}\u00A0anstehend",
     overdueCount: "{{count}}\u00A0überfällig",
     measuredCount: "{{count}}\u00A0in Messung",
     emptyTitle: "Noch keine Maßnahmen",
@@ -49,7 +49,6 @@ export const actionsTexts: Translation<typeof english> = {
     doneHint:
       "Die {{dayCount}} Tage vor diesem Zeitpunkt werden mit den {{dayCount}} Tagen danach verglichen.",
     pendingHint: "Sobald sie erledigt ist, misst Taktlog {{dayCount}} Tage lang, ob sie wirkt.",
-    invalid: "Bitte prüfen Sie die markierten Felder.",
     saved: "Maßnahme gespeichert",
     unsaved: "Nicht gespeichert",
   },

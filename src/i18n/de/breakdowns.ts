@@ -36,7 +36,6 @@ export const breakdownsTexts: Translation<typeof english> = {
     initials: "Ihr Kürzel",
     saved: "Störung gespeichert",
     notSaved: "Nicht gespeichert",
-    checkFields: "Nicht gespeichert. Prüfen Sie die markierten Felder.",
     recovered: "Ihre Eingabe zur Störung ist wieder da. Sie ist noch nicht gespeichert.",
     noReasonTitle: "Noch kein Verlustgrund",
     noReasonMessage:

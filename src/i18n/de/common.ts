@@ -88,6 +88,7 @@ export const commonTexts: Translation<typeof english> = {
   openSetup: "Stammdaten öffnen",
   openArchive: "Archiv öffnen",
   showAll: "Alle anzeigen",
+  checkFields: "Nicht gespeichert. Prüfen Sie die markierten Felder.",
   discard: {
     title: "Änderungen verwerfen?",
     message: "Ihre Eingaben wurden noch nicht gespeichert.",

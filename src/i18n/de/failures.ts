@@ -56,7 +56,8 @@ export const failuresTexts: Translation<typeof english> = {
   breakdownEndsAfterToday:
     "Das Ende läge nach dem heutigen Produktionstag. Wählen Sie stattdessen „Steht noch“.",
   ongoingStartInFuture: "Eine laufende Störung kann nicht in der Zukunft beginnen.",
-  sameStopUnanswered: "Für diesen Grund sind zu dieser Zeit schon {{minutes}} erfasst.",
+  sameStopUnanswered:
+    "Für diesen Grund wurde zu dieser Zeit schon ein Verlust von {{minutes}} erfasst.",
   notFound: "Diesen Eintrag gibt es nicht mehr.",
   storageFull:
     "Der Gerätespeicher ist voll, es wurde nichts gespeichert. Geben Sie Speicher frei und versuchen Sie es erneut.",

@@ -8,7 +8,6 @@ export const setupTexts: Translation<typeof english> = {
   copy: "Von Maschine kopieren",
   copied: "Von {{name}} kopiert",
   added: "{{name}} angelegt",
-  notSaved: "Nicht gespeichert. Bitte prüfen Sie die markierten Angaben.",
   name: "Name",
   description: "Beschreibung",
   interval: "Erfassen alle",

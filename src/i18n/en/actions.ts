@@ -45,7 +45,6 @@ export const actionsTexts = {
     doneHint:
       "The {{dayCount}} days before this time are compared with the {{dayCount}} days after it.",
     pendingHint: "Once it is done, Taktlog measures for {{dayCount}} days whether it worked.",
-    invalid: "Please check the marked fields.",
     saved: "Action saved",
     unsaved: "Unsaved changes",
   },

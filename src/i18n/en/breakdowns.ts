@@ -33,7 +33,6 @@ export const breakdownsTexts = {
     initials: "Your initials",
     saved: "Breakdown saved",
     notSaved: "Not saved",
-    checkFields: "Not saved. Check the marked fields.",
     recovered: "Your breakdown entry is back. It is not saved yet.",
     noReasonTitle: "No loss reason yet",
     noReasonMessage: "A breakdown needs a reason. Add one in the setup of {{machineName}}.",

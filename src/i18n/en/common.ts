@@ -85,6 +85,7 @@ export const commonTexts = {
   openSetup: "Open setup",
   openArchive: "Open archive",
   showAll: "Show all",
+  checkFields: "Not saved. Check the marked fields.",
   discard: {
     title: "Discard your changes?",
     message: "What you entered here has not been saved.",

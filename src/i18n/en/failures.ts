@@ -49,7 +49,7 @@ export const failuresTexts = {
   breakdownEndsAfterToday:
     "This would end after today’s production day. Choose “Still stopped” instead.",
   ongoingStartInFuture: "An ongoing breakdown cannot start in the future.",
-  sameStopUnanswered: "{{minutes}} have already been captured for this reason at that time.",
+  sameStopUnanswered: "This reason already has {{minutes}} captured at that time.",
   notFound: "This entry no longer exists.",
   storageFull: "The device is full, so nothing was saved. Free up some space and try again.",
   storageFailed:

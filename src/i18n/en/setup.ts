@@ -5,7 +5,6 @@ export const setupTexts = {
   copy: "Copy from a machine",
   copied: "Copied from {{name}}",
   added: "{{name}} added",
-  notSaved: "Not saved. Please check the marked entries.",
   name: "Name",
   description: "Description",
   interval: "Capture every",

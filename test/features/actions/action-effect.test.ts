@@ -14,7 +14,7 @@ test.each([
   [50, 40, 600, "−20% (5.0 min/h before, 4.0 min/h after)"],
   [500, 402, 6000, "−19.6% (5.0 min/h before, 4.0 min/h after)"],
   [5000, 4001, 60_000, "−19.9% (5.0 min/h before, 4.0 min/h after)"],
-  [0, 10, 600, "0.0 min/h before, 1.0 min/h after"],
+  [0, 10, 600, "0.0 min/h before, 1.00 min/h after"],
   [0, 0, 600, "No losses before"],
   [60, 40, 420, "Not enough data yet"],
 ])("describeComparison words %i to %i min in %i min", (before, after, plannedMin, expected) => {

@@ -7,14 +7,11 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 
-export function NoMachineState(): ReactElement {
+/** For a screen that has nothing to show until a machine exists. */
+export function NoMachineState({ message }: { readonly message: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      icon={Factory01Icon}
-      title={t("common.noMachines")}
-      message={t("actions.list.noMachineMessage")}
-    >
+    <EmptyState icon={Factory01Icon} title={t("common.noMachines")} message={message}>
       <Button
         variant="filled"
         size="large"
