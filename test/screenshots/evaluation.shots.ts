@@ -59,6 +59,11 @@ defineShot({
   steps: pressBar(0),
 });
 defineShot({
+  name: "pareto-ongoing",
+  state: "other",
+  url: "/machines/mill-3/evaluation?view=pareto",
+});
+defineShot({
   name: "pareto-extremes",
   state: "other",
   url: `${EXTREME_URL}?view=pareto`,

@@ -53,6 +53,8 @@ export function MachineEvaluation({
   const data = query.status === "ready" ? query.value : undefined;
   const evaluation = data && evaluatePeriod(data, options);
   const unreadableDays = data?.unreadableDays ?? [];
+  const stoppedDay = machineState?.ongoingBreakdown?.productionDay;
+  const isStoppedInPeriod = stoppedDay !== undefined && stoppedDay <= selection.period.lastDay;
 
   return (
     <EvaluationFrame
@@ -81,6 +83,9 @@ export function MachineEvaluation({
             days: formatDayList(unreadableDays, format),
           })}
         />
+      )}
+      {evaluation && selection.view === "pareto" && isStoppedInPeriod && (
+        <Notice message={t("evaluation.pareto.ongoing")} />
       )}
       {evaluation && (
         <Figures

@@ -86,6 +86,7 @@ export const evaluationTexts: Translation<typeof english> = {
     cumulative: "Kumuliert",
     entry: "{{name}}, {{minutes}}, {{share}} kumuliert",
     unexplained: "{{duration}} Verlust ohne Grund",
+    ongoing: "Eine laufende Störung zählt bis zu ihrem Ende nur in erfassten Intervallen.",
     emptyTitle: "Keine Verluste in diesem Zeitraum",
     emptyMessage: "Verlustminuten und Störungen werden hier nach ihrem Grund geordnet.",
   },

@@ -81,6 +81,7 @@ export const evaluationTexts = {
     cumulative: "Cumulative",
     entry: "{{name}}, {{minutes}}, {{share}} cumulative",
     unexplained: "{{duration}} lost without a reason",
+    ongoing: "An ongoing breakdown counts only in captured intervals until it ends.",
     emptyTitle: "No losses in this period",
     emptyMessage: "Loss minutes and breakdowns are ranked here by their reason.",
   },

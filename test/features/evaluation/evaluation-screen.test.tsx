@@ -4,6 +4,7 @@ import { archiveMachine } from "@/store/machine-commands";
 
 import { MACHINE_ID } from "../../support/builders";
 import { confirmDateTime, flushUpdates, renderApp } from "../../support/render-app";
+import { addBreakdown } from "../../support/test-breakdowns";
 import {
   captureInterval,
   moveClock,
@@ -118,4 +119,13 @@ test("a failed read can be retried", async () => {
   await pressButton("Try again");
 
   expect(screen.getByLabelText(/^OEE, 62\.5%/)).toBeOnTheScreen();
+});
+
+test("the Pareto says that it lacks the pending minutes of an ongoing breakdown", async () => {
+  const testStore = await startStoreWithTwoDays();
+  await addBreakdown(testStore, "2027-01-12 10:20", null);
+
+  await renderApp({ services: testStore.services, url: `${URL}?view=pareto` });
+
+  expect(await screen.findByText(/counts only in captured intervals/)).toBeOnTheScreen();
 });
