@@ -40,7 +40,7 @@ export function PhotoImage({ fileUri, size }: PhotoImageProps): ReactElement {
     <View style={frameStyle}>
       <Image
         // The enclosing control has the label.
-        alt=""
+        accessibilityLabel=""
         source={{ uri: fileUri }}
         recyclingKey={fileUri}
         contentFit="cover"
