@@ -1,6 +1,7 @@
 export interface BoundedCache<Value> {
   get(key: string): Value | undefined;
   set(key: string, value: Value): void;
+  evictWhere(shouldEvict: (key: string) => boolean): void;
 }
 
 /** Evicts the least recently used entry beyond `maxSize`. A Map iterates in insertion order. */
@@ -22,5 +23,11 @@ export function createBoundedCache<Value>(maxSize: number): BoundedCache<Value> 
     return value;
   }
 
-  return { get: getEntry, set: setEntry };
+  function evictWhere(shouldEvict: (key: string) => boolean): void {
+    for (const key of entries.keys()) {
+      if (shouldEvict(key)) entries.delete(key);
+    }
+  }
+
+  return { get: getEntry, set: setEntry, evictWhere };
 }

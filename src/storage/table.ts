@@ -24,6 +24,8 @@ export interface Table<Value> {
   readMany(keys: readonly string[]): Promise<ReadResult<Value>[]>;
   stage(key: string, value: Value): void;
   stageRemoval(key: string): void;
+  /** Removes the matching keys from the cache only. */
+  evictWhere(shouldEvict: (key: string) => boolean): void;
 }
 
 export interface TableContext {
@@ -123,5 +125,6 @@ export function createTable<Value>(
     readMany,
     stage: stageValue,
     stageRemoval: (key) => stageText(key, TOMBSTONE, MISSING),
+    evictWhere: (shouldEvict) => cache.evictWhere(shouldEvict),
   };
 }

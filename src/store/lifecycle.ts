@@ -1,8 +1,10 @@
 import { isMeasurementOutdated } from "@/domain/action";
 import { type Result, SUCCESS } from "@/domain/failure";
+import { RECENT_DAY_COUNT } from "@/domain/limits";
 import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { getMachineKey, getPeriodKey } from "@/domain/storage-keys";
-import { floorToMinute, toLocalDay } from "@/domain/time";
+import { addDays, floorToMinute, toLocalDay } from "@/domain/time";
+import { evictHistory } from "@/storage/cache-eviction";
 import { executeCleanup } from "@/storage/cleanup";
 import { findActiveDatabaseName, openControl } from "@/storage/control";
 import { loadPinState } from "@/storage/pin-values";
@@ -123,10 +125,18 @@ export async function startStore(store: AppStore): Promise<void> {
   await removeStaleData(store);
 }
 
+/** Without it, the caches of an app that stays open grow daily until they reach their limits. */
+function evictOldValues(store: AppStore): Promise<Result> {
+  return runQuery(store, async ({ repository, nowMs }) =>
+    evictHistory(repository, addDays(toLocalDay(nowMs), -RECENT_DAY_COUNT)),
+  );
+}
+
 /** Brings intervals, action statuses and `nowMs` up to the clock, and repeats a failed cleanup. */
 export async function refreshStore(store: AppStore): Promise<void> {
-  const { status, machines } = store.state.getState();
+  const { status, machines, nowMs } = store.state.getState();
   if (status !== "ready") return;
+  const isNewDay = toLocalDay(store.services.clock.getNowMs()) !== toLocalDay(nowMs);
   await syncSchedules(
     store,
     machines.map(({ id }) => id),
@@ -134,4 +144,5 @@ export async function refreshStore(store: AppStore): Promise<void> {
   await updateActionStatuses(store);
   await reloadState(store);
   await resumeCleanup(store);
+  if (isNewDay) await evictOldValues(store);
 }
