@@ -2,6 +2,7 @@ import type { Interval } from "./day-record";
 import type { Shift } from "./machine";
 import { DAY_MIN, getIsoWeekday, getLocalEpochMs, MINUTE_MS, toMinuteOfDay } from "./time";
 import {
+  getOverlapMin,
   sortByStart,
   subtractRanges,
   sumDurationMin,
@@ -106,8 +107,9 @@ export function buildIntervalWindows({
     const breakRanges = shift.breaks.map((shiftBreak) =>
       resolveSpan(getBreakSpan(shift, shiftBreak), productionDay),
     );
+    const blockedRanges = unavailableRanges.filter((range) => getOverlapMin(range, shiftRange) > 0);
     const shiftWindows = divideRange(shiftRange, intervalMin)
-      .flatMap((step) => subtractRanges(step, unavailableRanges))
+      .flatMap((step) => subtractRanges(step, blockedRanges))
       .map((range) => createIntervalWindow(shiftLabel, range, breakRanges));
     windows.push(...shiftWindows.filter(({ plannedMin }) => plannedMin > 0));
     // A shift boundary inside the hour that daylight saving skips can make valid shifts overlap.
