@@ -71,13 +71,19 @@ export function listOpenIntervals(records: readonly DayRecord[], nowMs: number):
     .filter((interval) => ["upcoming", "running"].includes(getIntervalPhase(interval, nowMs)));
 }
 
+/** Shifts whose names differ in case only count as one. Stored names are already normalized. */
+export function getShiftKey(shiftName: string): string {
+  return shiftName.toLowerCase();
+}
+
 export function applyFilter<Item extends Filterable>(
   items: readonly Item[],
   { filter: { shiftName, productId }, shifts }: Pick<EvaluationOptions, "filter" | "shifts">,
 ): Item[] {
   return items.filter(
     (item) =>
-      (shiftName === undefined || getShiftName(shifts, item) === shiftName) &&
+      (shiftName === undefined ||
+        getShiftKey(getShiftName(shifts, item)) === getShiftKey(shiftName)) &&
       (productId === undefined || item.productId === productId),
   );
 }
@@ -175,5 +181,9 @@ export function listShiftNames(shifts: readonly Shift[], rows: readonly SummaryR
     ...shifts.map(({ name }) => name),
     ...rows.map((row) => getShiftName(shifts, row)),
   ];
-  return [...new Set(names)].filter((name) => name !== "");
+  const groups = groupBy(
+    [...new Set(names)].filter((name) => name !== ""),
+    getShiftKey,
+  );
+  return [...groups.values()].flatMap((spellings) => spellings.slice(0, 1));
 }

@@ -1,5 +1,11 @@
 import { groupBy } from "./collection";
-import { type Evaluation, listShiftNames, type PeriodSums, sumRows } from "./evaluation";
+import {
+  type Evaluation,
+  getShiftKey,
+  listShiftNames,
+  type PeriodSums,
+  sumRows,
+} from "./evaluation";
 import {
   DEFAULT_TARGET_OEE_PCT,
   filterByMachine,
@@ -120,8 +126,9 @@ export function compareShifts(
     });
   });
   const capturedSums = shiftSums.filter(({ totals }) => totals.capturedCount > 0);
-  return [...groupBy(capturedSums, ({ shiftName }) => shiftName)].map(([shiftName, sumsList]) => ({
-    shiftName,
+  const groups = groupBy(capturedSums, ({ shiftName }) => getShiftKey(shiftName));
+  return [...groups.values()].map((sumsList) => ({
+    shiftName: sumsList[0]?.shiftName ?? "",
     totals: sumMachineTotals(sumsList.map(({ totals }) => totals)),
     targetOeePct: getPlantTargetPct(sumsList),
     machineTotals: rankByLostTime(sumsList),

@@ -38,7 +38,7 @@ export function findStartInterval(record: DayRecord, breakdown: Breakdown): Inte
 }
 
 function mergeRows(rows: readonly SummaryRow[], period: string): SummaryRow[] {
-  const groups = groupBy(rows, (row) => `${row.shiftId}/${row.productId ?? ""}`);
+  const groups = groupBy(rows, (row) => `${row.shiftId}/${row.productId ?? ""}/${row.shiftName}`);
   return [...groups.values()].map((group) => ({
     period,
     shiftId: group[0]?.shiftId ?? "",

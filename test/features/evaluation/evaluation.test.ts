@@ -154,6 +154,24 @@ describe("filter", () => {
     expect(totals.goodPcs).toBe(70);
   });
 
+  test.each(["month", "year"] as const)(
+    "a %s finds a shift that was renamed and then deleted under its last name",
+    async (kind) => {
+      const now = "2027-01-11T23:00:00+01:00";
+      const testStore = await startStoreWithMachine({ now, shifts: [LATE_SHIFT] });
+      const { store } = testStore;
+      const shifts = [{ ...LATE_SHIFT, name: "Team B" }];
+      unwrapResult(await saveMachineSetup(store, buildMachineSetup({ shifts })));
+      await moveClock(testStore, "2027-01-12T23:00:00+01:00");
+      await captureInterval(store, "2027-01-12 14:00", { goodPcs: 70 });
+      unwrapResult(await saveMachineSetup(store, buildMachineSetup({ shifts: [] })));
+
+      const { totals } = await evaluateMachine(store, kind, TODAY, { shiftName: "Team B" });
+
+      expect(totals.goodPcs).toBe(70);
+    },
+  );
+
   test("the product filter sums only that product's intervals", async () => {
     const { store } = await startStoreWithMachine();
     for (const id of ["bracket", "housing"]) {

@@ -135,6 +135,18 @@ describe("comparisons", () => {
     ]);
   });
 
+  test("compareShifts merges shifts whose names differ in case only", async () => {
+    const shifts = [buildShift({ id: "lathe-early", name: "EARLY SHIFT" })];
+    const store = await startCapturedPlant({ shifts });
+
+    const results = compareShifts(
+      await evaluatePlant(store, "week"),
+      store.state.getState().shifts,
+    );
+
+    expect(results).toMatchObject([{ shiftName: "Early shift", totals: { goodPcs: 240 } }]);
+  });
+
   test("buildPlantPareto merges reasons of the same name without regard to case", async () => {
     const store = await startPlant({
       reasons: [buildReason({ id: "lathe-jam", name: "MATERIAL JAM" })],
