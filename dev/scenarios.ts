@@ -2,10 +2,12 @@ import type { Services } from "@/platform/services";
 
 import { seedDemoPlant } from "./demo/seed-demo-plant";
 import { seedDamagedPlant, seedExtremeMachine, seedLargestPlant } from "./demo/seed-edge-cases";
+import { seedIncompletePlant } from "./demo/seed-incomplete-plant";
 import { seedPlantWithPin, seedUnreadablePin } from "./demo/seed-pin";
 import { seedNewerVersion, seedUnreadableMachines } from "./demo/seed-start-failures";
 import {
   crashRendering,
+  damageProductLists,
   denyPhotoAccess,
   hidePhotoFiles,
   rejectHistoryReads,
@@ -22,6 +24,7 @@ export const SEEDS = {
   extremes: seedExtremeMachine,
   "fifty-machines": seedLargestPlant,
   damaged: seedDamagedPlant,
+  incomplete: seedIncompletePlant,
   pin: seedPlantWithPin,
   "damaged-pin": seedUnreadablePin,
   "unreadable-machines": seedUnreadableMachines,
@@ -40,12 +43,14 @@ export const SCENARIOS = {
   extremes: { seedName: "extremes" },
   "fifty-machines": { seedName: "fifty-machines" },
   damaged: { seedName: "damaged" },
+  incomplete: { seedName: "incomplete" },
   pin: { seedName: "pin" },
   "damaged-pin": { seedName: "damaged-pin" },
   "unreadable-machines": { seedName: "unreadable-machines" },
   "newer-version": { seedName: "newer-version" },
   "denied-photos": { seedName: "demo", overrideServices: denyPhotoAccess },
   "missing-photos": { seedName: "demo", overrideServices: hidePhotoFiles },
+  "damaged-products": { seedName: "demo", overrideServices: damageProductLists },
   "full-storage": { seedName: "demo", overrideServices: rejectWrites },
   "slow-export": { seedName: "demo", overrideServices: suspendExports },
   "slow-reads": { seedName: "demo", overrideServices: suspendHistoryReads },

@@ -82,6 +82,24 @@ export function rejectHistoryReads(services: Services): Services {
   );
 }
 
+/** Every product list reads as truncated JSON. */
+export function damageProductLists(services: Services): Services {
+  return {
+    ...services,
+    openStorage(name) {
+      const storage = services.openStorage(name);
+      return {
+        ...storage,
+        async getMany(keys) {
+          const productKeys = keys.filter((key) => parseKey(key).kind === "products");
+          const damagedValues = Object.fromEntries(productKeys.map((key) => [key, "[{"]));
+          return { ...(await storage.getMany(keys)), ...damagedValues };
+        },
+      };
+    },
+  };
+}
+
 /** An effect of the root layout throws, which shows the crash screen. */
 export function crashRendering(services: Services): Services {
   function setColorScheme(): never {

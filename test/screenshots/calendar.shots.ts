@@ -23,3 +23,4 @@ defineShot({
     await page.getByRole("button", { name: t("common.save") }).click();
   },
 });
+defineShot({ name: "calendar-loading", state: "other", url, scenario: "slow-reads" });

@@ -120,3 +120,23 @@ defineCaptureShot({
   now: "2027-01-12T11:59:40+01:00",
   steps: ({ page }) => page.getByRole("status").waitFor({ timeout: 30_000 }),
 });
+
+const OLD_INTERVAL_URL = "/machines/press-2/capture?productionDay=2026-12-01&intervalId=any";
+
+defineShot({
+  name: "capture-loading",
+  state: "other",
+  url: OLD_INTERVAL_URL,
+  scenario: "slow-reads",
+});
+defineShot({
+  name: "capture-load-error",
+  state: "other",
+  url: OLD_INTERVAL_URL,
+  scenario: "failed-reads",
+});
+defineCaptureShot(
+  { name: "capture-no-reason", url: "/machines/no-reason", scenario: "incomplete" },
+  "11:00",
+);
+defineCaptureShot({ name: "capture-damaged-products", scenario: "damaged-products" });

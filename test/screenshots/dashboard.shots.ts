@@ -40,3 +40,20 @@ defineShot({
   steps: ({ page, t }) =>
     page.getByRole("button", { name: t("dashboard.handover.title", { shiftName: "" }) }).click(),
 });
+
+defineShot({ name: "dashboard-loading", state: "other", url: PRESS_URL, scenario: "slow-reads" });
+defineShot({
+  name: "dashboard-error",
+  state: "other",
+  url: `${PRESS_URL}?productionDay=2026-12-01`,
+  scenario: "failed-reads",
+});
+
+for (const machineId of ["archived", "no-shift", "no-reason"]) {
+  defineShot({
+    name: `dashboard-${machineId}`,
+    state: "other",
+    url: `/machines/${machineId}`,
+    scenario: "incomplete",
+  });
+}

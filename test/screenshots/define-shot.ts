@@ -12,10 +12,12 @@ import {
   type OpenAppOptions,
   waitForStableContent,
 } from "../support/browser/preview";
+import { pinBundle } from "./pinned-bundle";
 import { copySeededProfile, launchProfile } from "./seeded-profile";
 import { ALL_VARIANTS, BASIC_VARIANTS, type Variant } from "./variants";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
+const QUERY_TIMEOUT_MS = 30_000;
 const LOCALES: Record<Language, string> = { en: "en-GB", de: "de-DE" };
 
 export interface ShotContext {
@@ -48,6 +50,7 @@ const test = baseTest.extend<object, { tab: PreviewTab }>({
     async ({}, provide) => {
       const profileDirectory = await copySeededProfile();
       const context = await launchProfile(profileDirectory);
+      await pinBundle(context);
       const page = await context.newPage();
       const session = await context.newCDPSession(page);
       const userAgent = await page.evaluate(() => navigator.userAgent);
@@ -70,15 +73,30 @@ const test = baseTest.extend<object, { tab: PreviewTab }>({
   ],
 });
 
+/** The start screen and skeletons have stable markup, so `waitForStableContent` would accept them. */
+async function waitForQueries(page: Page, shot: Shot, t: TFunction): Promise<void> {
+  if (shot.scenario === "slow-storage") return;
+  await page
+    .getByRole("heading", { includeHidden: true })
+    .first()
+    .waitFor({ state: "attached", timeout: QUERY_TIMEOUT_MS });
+  if (shot.scenario?.startsWith("slow-")) return;
+  const indicators = page.getByRole("progressbar", { name: t("common.loading"), exact: true });
+  await expect(indicators).toHaveCount(0, { timeout: QUERY_TIMEOUT_MS });
+}
+
 async function takeShot(tab: PreviewTab, shot: Shot, variant: Variant): Promise<void> {
   const { page, problems } = tab;
   const isPhone = variant.viewport.width < 600;
+  const t = getTranslator(variant.language);
   await tab.applyVariant(variant);
   problems.length = 0;
 
   try {
     await openApp(page, { ...shot, isVolatile: true });
-    await shot.steps?.({ page, t: getTranslator(variant.language), isPhone });
+    await waitForQueries(page, shot, t);
+    await shot.steps?.({ page, t, isPhone });
+    await waitForQueries(page, shot, t);
   } finally {
     // The screenshot of a failed shot shows where its steps stopped.
     await waitForStableContent(page);

@@ -38,3 +38,5 @@ defineShot({
     await page.getByText(t("products.correction.oeeAfter")).waitFor();
   },
 });
+defineShot({ name: "products-loading", state: "other", url: PRODUCTS_URL, scenario: "slow-reads" });
+defineShot({ name: "products-error", state: "other", url: PRODUCTS_URL, scenario: "failed-reads" });

@@ -49,3 +49,9 @@ defineShot({
   url: EDIT_URL,
   steps: ({ page, t }) => page.getByRole("button", { name: t("setup.delete.action") }).click(),
 });
+defineShot({
+  name: "setup-no-shift",
+  state: "other",
+  url: "/machines/no-shift/setup",
+  scenario: "incomplete",
+});

@@ -25,5 +25,6 @@ function findChromium(): string {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ["--font-render-hinting=none"] };
+  // Without a GPU, emulating one costs more CPU time than software rendering.
+  return { executablePath: findChromium(), args: ["--font-render-hinting=none", "--disable-gpu"] };
 }
