@@ -6,12 +6,12 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { useIsCaptureBodyFixed } from "@/features/capture/capture-body";
 
 test.each([
-  { windowHeight: 800, expected: true },
-  { windowHeight: 720, expected: false },
+  { windowHeight: 1280, expected: true },
+  { windowHeight: 1000, expected: false },
 ])(
-  "useIsCaptureBodyFixed is $expected in a window of $windowHeight dp with 72 dp of system bars",
+  "useIsCaptureBodyFixed is $expected in a portrait window of $windowHeight dp with 72 dp of system bars",
   ({ windowHeight, expected }) => {
-    Dimensions.set({ window: { width: 1280, height: windowHeight, scale: 1, fontScale: 1 } });
+    Dimensions.set({ window: { width: 800, height: windowHeight, scale: 1, fontScale: 1 } });
     const wrapper = ({ children }: PropsWithChildren) => (
       <SafeAreaInsetsContext value={{ top: 24, right: 0, bottom: 48, left: 0 }}>
         {children}
