@@ -41,7 +41,7 @@ export function PeriodStepper({
   const { colors } = useTheme();
   const texts = (
     <Row justify="center" align="baseline" isWrapping style={styles.texts}>
-      <Text weight="medium" align="center" aria-live="polite" numberOfLines={1}>
+      <Text weight="medium" align="center" aria-live="polite" numberOfLines={2}>
         {label}
       </Text>
       {detail !== undefined && (
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: "center",
     minHeight: touchTargets.regular,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.control,
   },
   texts: { columnGap: spacing.sm },

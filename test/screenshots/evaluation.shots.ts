@@ -88,3 +88,4 @@ defineShot({
   state: "other",
   url: `${PRESS_URL}?day=2020-01-01&view=pareto`,
 });
+defineShot({ name: "evaluation-new-year-week", state: "full", url: `${PRESS_URL}?day=2026-12-28` });

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFailureText } from "@/features/failures/use-failure-text";
+import { NoMachineState } from "@/features/machines/no-machine-state";
 import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
@@ -33,8 +34,7 @@ export function BackupScreen(): ReactElement {
   if (!hasData) {
     return (
       <Screen {...header} leading="back">
-        <EmptyState
-          icon={Upload04Icon}
+        <NoMachineState
           title={t("backup.create.nothingTitle")}
           message={t("backup.create.nothingMessage")}
         />

@@ -55,11 +55,9 @@ export function EvaluationFrame({
   const isWide = width >= MIN_SINGLE_ROW_WIDTH;
   const isTab = machineSelect !== undefined;
   const subject = isTab ? undefined : machineName;
-  const details = [
-    formatWeekNumber(selection.period, display),
-    sums && formatCoverage(sums, display),
-  ];
-  const subtitle = [subject, ...(isPhone ? [] : details)].filter(Boolean).join(" · ");
+  const coverage = sums && formatCoverage(sums, display);
+  const weekNumber = formatWeekNumber(selection.period, display);
+  const subtitle = [subject, weekNumber, !isPhone && coverage].filter(Boolean).join(" · ");
   const viewControl = (
     <SegmentedControl
       label={t("evaluation.view.label")}
@@ -115,7 +113,7 @@ export function EvaluationFrame({
           {isPhone && (
             <Row justify="space-between" style={styles.details}>
               <Text variant="small" tone="secondary" style={styles.detailText}>
-                {[selection.filter.shiftName, ...details].filter(Boolean).join(" · ")}
+                {[selection.filter.shiftName, coverage].filter(Boolean).join(" · ")}
               </Text>
               <OeeInfoButton />
               {reportButton}

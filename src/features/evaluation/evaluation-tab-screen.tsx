@@ -1,15 +1,11 @@
-import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
-import ChartColumnIcon from "@hugeicons/core-free-icons/ChartColumnIcon";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NoMachineState } from "@/features/machines/no-machine-state";
 import { PlantEvaluation } from "@/features/plant/plant-evaluation";
 import type { RawParams } from "@/features/shell/route-params";
 import { useAppState } from "@/store/store-hooks";
 import { useLayout } from "@/theme/use-layout";
-import { Button } from "@/ui/button";
-import { EmptyState } from "@/ui/empty-state";
 import { Screen } from "@/ui/screen";
 import { SelectButton } from "@/ui/select-button";
 
@@ -58,19 +54,10 @@ function NoMachinesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t("evaluation.title")}>
-      <EmptyState
-        icon={ChartColumnIcon}
+      <NoMachineState
         title={t("evaluation.noMachines.title")}
         message={t("evaluation.noMachines.message")}
-      >
-        <Button
-          variant="filled"
-          size="large"
-          icon={Add01Icon}
-          label={t("common.addMachine")}
-          onPress={() => router.push("/machines/new")}
-        />
-      </EmptyState>
+      />
     </Screen>
   );
 }

@@ -61,7 +61,7 @@ export function limitEntries(
 
 function buildNames(columns: readonly Column[], plot: Box, { colors }: DisplayContext): Shape[] {
   return columns.flatMap(({ entry, band }) =>
-    wrapText(entry.name, band.width - spacing.xs).flatMap((text, lineIndex) => {
+    wrapText(entry.name, band.width).flatMap((text, lineIndex) => {
       const linePlot = { ...plot, height: plot.height + lineIndex * CHART_LINE_HEIGHT };
       return buildBandAxis(linePlot, [{ centerX: band.centerX, text }], colors);
     }),
@@ -107,8 +107,13 @@ function buildBars(
     const hasRoomForUnit = unitLabelWidth + spacing.xs <= band.width;
     const text = (hasRoomForUnit ? format.formatMinutes : format.formatInteger)(entry.minutes);
     if (estimateTextWidth(text) > band.width + spacing.xs) return [bar];
-    // The cumulative line starts on top of the first bar, so its label moves aside.
-    const offsetX = Math.min(estimateTextWidth(text), band.width - estimateTextWidth(text)) / 2;
+    // The cumulative line starts on top of the first bar, so its label moves aside, at most up to
+    // the axis labels.
+    const textWidth = estimateTextWidth(text);
+    const offsetX = Math.min(
+      textWidth / 2,
+      (band.width - textWidth) / 2 + spacing.sm - spacing.xxs,
+    );
     const labelBox = index === 0 ? { ...box, x: box.x - offsetX, y: box.y - spacing.xs } : box;
     return [bar, buildBarLabel(labelBox, text, colors.textPrimary)];
   });

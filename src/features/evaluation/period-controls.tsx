@@ -9,7 +9,7 @@ import { PeriodStepper } from "@/ui/period-stepper";
 import { SegmentedControl } from "@/ui/segmented-control";
 import { Row } from "@/ui/stack";
 
-import { formatPeriod } from "./period-labels";
+import { formatShortPeriod } from "./period-labels";
 import { MIN_DAY, type Selection } from "./selection";
 import { updateSelection } from "./update-selection";
 import { useDisplayContext } from "./use-display-context";
@@ -61,7 +61,7 @@ export function PeriodControls({
         style={isExpanded && [styles.growing, { flexBasis: NAVIGATION_BASIS * fontScale }]}
       >
         <PeriodStepper
-          label={formatPeriod(period, format)}
+          label={formatShortPeriod(period, format)}
           previousLabel={t("evaluation.previousPeriod")}
           nextLabel={t("evaluation.nextPeriod")}
           isPreviousDisabled={period.firstDay <= MIN_DAY}

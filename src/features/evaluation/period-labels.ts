@@ -29,6 +29,13 @@ export function formatPeriod({ kind, firstDay, lastDay }: Period, format: Format
   }
 }
 
+/** As `formatPeriod`, but a week across New Year names one year only, so that it fits the stepper. */
+export function formatShortPeriod(period: Period, format: Format): string {
+  const { firstDay, lastDay } = period;
+  if (firstDay.slice(0, 4) === lastDay.slice(0, 4)) return formatPeriod(period, format);
+  return `${format.formatDayMonth(firstDay)} – ${format.formatDate(lastDay)}`;
+}
+
 export function formatWeekNumber(period: Period, { t }: DisplayContext): string | undefined {
   if (period.kind !== "week") return undefined;
   return t("evaluation.weekNumber", { number: getIsoWeekNumber(period.firstDay) });

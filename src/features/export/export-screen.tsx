@@ -1,17 +1,16 @@
 import FileExportIcon from "@hugeicons/core-free-icons/FileExportIcon";
-import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { toLocalDay } from "@/domain/time";
 import { FailureState } from "@/features/failures/failure-state";
+import { NoMachineState } from "@/features/machines/no-machine-state";
 import { useFormat } from "@/i18n/use-format";
 import { readEarliestDay } from "@/store/export-reads";
 import { useAppState, useNowMs } from "@/store/store-hooks";
 import { useQuery } from "@/store/use-query";
 import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
-import { EmptyState } from "@/ui/empty-state";
 import { Screen } from "@/ui/screen";
 import { SkeletonCard, SkeletonGroup } from "@/ui/skeleton";
 import { TwoPane } from "@/ui/two-pane";
@@ -32,17 +31,7 @@ export function ExportScreen(): ReactElement {
   return (
     <Screen title={t("export.title")} subtitle={t("export.subtitle")} leading="back">
       {!hasMachines && (
-        <EmptyState
-          icon={FileExportIcon}
-          title={t("export.empty.title")}
-          message={t("export.empty.message")}
-        >
-          <Button
-            variant="filled"
-            label={t("export.empty.action")}
-            onPress={() => router.dismissTo("/")}
-          />
-        </EmptyState>
+        <NoMachineState title={t("export.empty.title")} message={t("export.empty.message")} />
       )}
       {hasMachines && earliestDay.status === "loading" && (
         <SkeletonGroup>

@@ -7,11 +7,16 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 
+interface NoMachineStateProps {
+  readonly title?: string;
+  readonly message: string;
+}
+
 /** For a screen that has nothing to show until a machine exists. */
-export function NoMachineState({ message }: { readonly message: string }): ReactElement {
+export function NoMachineState({ title, message }: NoMachineStateProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={Factory01Icon} title={t("common.noMachines")} message={message}>
+    <EmptyState icon={Factory01Icon} title={title ?? t("common.noMachines")} message={message}>
       <Button
         variant="filled"
         size="large"

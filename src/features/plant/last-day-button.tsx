@@ -7,12 +7,14 @@ import { useFailureText } from "@/features/failures/use-failure-text";
 import { readLastFinishedDay } from "@/store/plant-reads";
 import { runQuery } from "@/store/run-command";
 import { useAppStore } from "@/store/store-hooks";
+import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
 import { useToast } from "@/ui/toast";
 import { useSubmit } from "@/ui/use-submit";
 
 export function LastDayButton(): ReactElement {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const store = useAppStore();
   const showToast = useToast();
   const { describeFailure } = useFailureText();
@@ -31,7 +33,8 @@ export function LastDayButton(): ReactElement {
   return (
     <Button
       icon={Calendar03Icon}
-      label={t("plant.lastDay")}
+      label={t(isPhone ? "common.lastDay" : "plant.lastDay")}
+      accessibilityLabel={t("plant.lastDay")}
       isBusy={isSubmitting}
       onPress={submit}
     />

@@ -51,7 +51,6 @@ export const exportTexts: Translation<typeof english> = {
     title: "Noch nichts zu exportieren",
     message:
       "Legen Sie eine Maschine an und erfassen Sie das erste Intervall. Danach lassen sich die Zahlen für Excel exportieren.",
-    action: "Zu den Maschinen",
   },
   tables: {
     intervals: {

@@ -12,7 +12,7 @@ export const backupTexts = {
     explanation:
       "Your data exists only on this device. Keep a backup somewhere else, such as on a USB stick or a computer, and you can restore it on any tablet or phone.",
     progress: "Creating the backup",
-    failed: "The backup did not succeed",
+    failed: "The backup failed",
     created: "Backup created",
     checkCopy: "Taktlog cannot tell where the file went. Please check that it has arrived.",
     shareAgain: "Share again",

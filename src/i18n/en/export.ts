@@ -45,7 +45,6 @@ export const exportTexts = {
   empty: {
     title: "Nothing to export yet",
     message: "Add a machine and capture its first interval. Its figures can then go to Excel.",
-    action: "Go to the machines",
   },
   tables: {
     intervals: {

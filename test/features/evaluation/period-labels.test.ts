@@ -1,5 +1,9 @@
 import { EMPTY_TOTALS } from "@/domain/totals";
-import { formatCoverage, formatShortDuration } from "@/features/evaluation/period-labels";
+import {
+  formatCoverage,
+  formatShortDuration,
+  formatShortPeriod,
+} from "@/features/evaluation/period-labels";
 import { createFormat } from "@/i18n/format";
 import { getTranslator } from "@/i18n/translator";
 import { lightColors } from "@/theme/colors";
@@ -26,3 +30,9 @@ test.each([
     expect(formatCoverage(sums, display)).toBe(expectedText);
   },
 );
+
+test("formatShortPeriod names one year for a week across New Year", () => {
+  const period = { kind: "week", firstDay: "2026-12-28", lastDay: "2027-01-03" } as const;
+
+  expect(formatShortPeriod(period, display.format)).toBe("28 Dec – 3 Jan 2027");
+});
