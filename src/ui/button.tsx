@@ -23,6 +23,7 @@ interface ButtonProps {
   readonly isDisabled?: boolean;
   /** Takes the remaining width of its row. */
   readonly isExpanded?: boolean;
+  readonly numberOfLines?: number;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -54,6 +55,7 @@ export function Button({
   isBusy = false,
   isDisabled = false,
   isExpanded = false,
+  numberOfLines = 2,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -76,7 +78,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={getTextColor(colors, tone)} />}
       {!isBusy && icon && <Icon icon={icon} tone={tone} />}
-      <Text weight="medium" tone={tone} align="center" numberOfLines={2} style={styles.label}>
+      <Text
+        weight="medium"
+        tone={tone}
+        align="center"
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size="small" tone={tone} />}
@@ -97,6 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   ghost: { paddingHorizontal: spacing.md },
-  expanded: { flexGrow: 1, flexShrink: 1 },
+  expanded: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -63,9 +63,16 @@ function splitIntoRows(tiles: readonly FigureTile[], columnCount: number): Figur
   return rows;
 }
 
+/** In a narrow tile, a badge beside a text would wrap and misalign the lines below it. */
+function useBadgePosition(): "label" | "value" | "bottom" {
+  const { textWidth, hasTwoPanes } = useLayout();
+  if (textWidth >= MIN_INLINE_BADGE_WINDOW_WIDTH) return "label";
+  return hasTwoPanes ? "value" : "bottom";
+}
+
 function Tile({ tile, hasDivider }: { readonly tile: FigureTile; readonly hasDivider: boolean }) {
   const { colors } = useTheme();
-  const isWide = useLayout().width >= MIN_INLINE_BADGE_WINDOW_WIDTH;
+  const badgePosition = useBadgePosition();
   const { label, value, tone, caption, badge, onPress } = tile;
   const accessibilityLabel = [label, value, badge?.label, caption].filter(Boolean).join(", ");
   const tileStyle = [styles.tile, hasDivider && { borderLeftWidth: 1, borderColor: colors.border }];
@@ -75,21 +82,23 @@ function Tile({ tile, hasDivider }: { readonly tile: FigureTile; readonly hasDiv
         <Text variant="small" tone="secondary" style={styles.label}>
           {label}
         </Text>
-        {badge && isWide && <Badge {...badge} />}
+        {badge && badgePosition === "label" && <Badge {...badge} />}
       </Row>
-      <Text variant="title" tone={tone} isTabular>
-        {value}
-      </Text>
-      {/* In a narrow tile, a badge beside the label would wrap and misalign the values. */}
-      {badge && !isWide && (
-        <Row>
-          <Badge {...badge} />
-        </Row>
-      )}
+      <Row isWrapping style={styles.labelRow}>
+        <Text variant="title" tone={tone} isTabular style={styles.value}>
+          {value}
+        </Text>
+        {badge && badgePosition === "value" && <Badge {...badge} />}
+      </Row>
       {caption !== undefined && (
         <Text variant="caption" tone="secondary">
           {caption}
         </Text>
+      )}
+      {badge && badgePosition === "bottom" && (
+        <Row style={styles.bottomBadge}>
+          <Badge {...badge} />
+        </Row>
       )}
     </>
   );
@@ -112,5 +121,7 @@ const styles = StyleSheet.create({
   tile: { flex: 1, gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   labelRow: { columnGap: spacing.sm },
   label: { flexShrink: 1, paddingVertical: spacing.xxs },
+  value: { flexShrink: 1 },
+  bottomBadge: { paddingTop: spacing.xxs },
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -25,6 +25,8 @@ interface KeypadProps {
   /** The key to the right of 0. */
   readonly actionKey?: { readonly label: string; readonly onPress: () => void };
   readonly isDisabled?: boolean;
+  /** Lets the keys shrink to the regular touch target where the height is short. */
+  readonly isCompact?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -35,9 +37,11 @@ export function Keypad({
   onClear,
   actionKey,
   isDisabled,
+  isCompact = false,
   style,
 }: KeypadProps) {
   const { t } = useTranslation();
+  const rowStyle = [styles.row, { minHeight: touchTargets[isCompact ? "regular" : "large"] }];
 
   function renderDigitKey(digit: string) {
     return (
@@ -50,11 +54,11 @@ export function Keypad({
   return (
     <View style={[styles.keypad, style]}>
       {DIGIT_ROWS.map((digits) => (
-        <View key={digits.join("")} style={styles.row}>
+        <View key={digits.join("")} style={rowStyle}>
           {digits.map(renderDigitKey)}
         </View>
       ))}
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <Key
           label={t("common.backspace")}
           isDisabled={isDisabled}
@@ -111,7 +115,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    minHeight: touchTargets.large,
     borderRadius: radii.control,
   },
 });

@@ -15,6 +15,8 @@ import { Text } from "./text";
 export interface ScreenHeaderProps {
   readonly title: string;
   readonly subtitle?: string;
+  /** Truncates both texts after one line, for a screen whose body needs a constant height. */
+  readonly isSingleLine?: boolean;
   readonly leading?: "back" | "close";
   /** Defaults to `navigateBack`. */
   readonly onLeadingPress?: () => void;
@@ -30,19 +32,22 @@ export function navigateBack(): void {
 export function ScreenHeader({
   title,
   subtitle,
+  isSingleLine = false,
   leading,
   onLeadingPress = navigateBack,
   trailing,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
-  const { pageMargin, isPhone } = useLayout();
+  const { pageMargin, isPhone, isLowTablet } = useLayout();
+  const isCompact = isPhone || isLowTablet;
+  const lineCount = isSingleLine ? 1 : 2;
   return (
     <Row
       gap="sm"
       style={{
         paddingHorizontal: pageMargin,
-        paddingTop: isPhone ? spacing.sm : spacing.xl,
-        paddingBottom: isPhone ? spacing.md : spacing.lg,
+        paddingTop: isCompact ? spacing.sm : spacing.xl,
+        paddingBottom: isCompact ? spacing.md : spacing.lg,
       }}
     >
       {leading && (
@@ -55,11 +60,11 @@ export function ScreenHeader({
         </View>
       )}
       <View style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" variant="title" numberOfLines={lineCount}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="small" tone="secondary" numberOfLines={2}>
+          <Text variant="small" tone="secondary" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         )}

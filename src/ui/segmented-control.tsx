@@ -8,6 +8,9 @@ import type { Option, OptionValue } from "./option";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
+/** With less room, as on a phone at a large font size, labels would break inside a word. */
+const MIN_BODY_TEXT_WIDTH = 340;
+
 interface SegmentedControlProps<Value extends OptionValue> {
   readonly label: string;
   readonly options: readonly Option<Value>[];
@@ -27,7 +30,7 @@ export function SegmentedControl<Value extends OptionValue>({
   style,
 }: SegmentedControlProps<Value>) {
   const { colors, scheme } = useTheme();
-  const { isPhone } = useLayout();
+  const { isPhone, textWidth } = useLayout();
   const selectedSurface = {
     backgroundColor: scheme === "dark" ? colors.controlBorder : colors.surface,
     borderColor: colors.controlBorder,
@@ -55,6 +58,7 @@ export function SegmentedControl<Value extends OptionValue>({
               style={[styles.thumb, isPhone && styles.compactThumb, isSelected && selectedSurface]}
             >
               <Text
+                variant={textWidth < MIN_BODY_TEXT_WIDTH ? "small" : "body"}
                 weight="medium"
                 tone={isSelected ? "primary" : "secondary"}
                 align="center"

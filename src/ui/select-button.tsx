@@ -38,7 +38,7 @@ export function SelectButton<Value extends OptionValue>({
       {variant === "card" ? (
         <CardAction {...buttonProps} />
       ) : (
-        <Button {...buttonProps} style={[{ flexShrink: 1 }, style]} />
+        <Button {...buttonProps} numberOfLines={1} style={[{ flexShrink: 1 }, style]} />
       )}
       <OptionSheet
         isOpen={isOpen}

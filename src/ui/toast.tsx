@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "@/theme/theme-provider";
 import { overlayShadow, radii, spacing, touchTargets } from "@/theme/tokens";
+import { useLayout } from "@/theme/use-layout";
 
 import { FadeIn } from "./fade-in";
 import { Icon } from "./icon";
@@ -14,6 +15,7 @@ import { Text } from "./text";
 import { useHaptic } from "./use-haptic";
 
 const MAX_WIDTH = 480;
+const BELOW_TITLE_OFFSET = spacing.xl + touchTargets.large;
 
 const TOAST_KINDS = {
   success: { icon: CheckmarkCircle02Icon, haptic: "success", durationMs: 3000 },
@@ -61,8 +63,10 @@ export function ToastProvider({ children }: { readonly children: ReactNode }) {
 function Toast({ message, tone }: ToastProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // A narrow header has no room beside its title, which names the interval after "Save and next".
+  const offset = useLayout().hasTwoPanes ? spacing.lg : BELOW_TITLE_OFFSET;
   return (
-    <View style={[styles.container, { top: insets.top + spacing.lg }]}>
+    <View style={[styles.container, { top: insets.top + offset }]}>
       <FadeIn
         role="status"
         style={[
@@ -107,5 +111,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     boxShadow: overlayShadow,
   },
-  message: { flexShrink: 1 },
+  // A word that is wider than the toast must break instead of setting the minimum width.
+  message: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,4 +1,7 @@
+import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
+import AddCircleIcon from "@hugeicons/core-free-icons/AddCircleIcon";
 import Calendar03Icon from "@hugeicons/core-free-icons/Calendar03Icon";
+import UnavailableIcon from "@hugeicons/core-free-icons/UnavailableIcon";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -92,6 +95,7 @@ export function CalendarScreen({ initialMachineId }: CalendarScreenProps): React
             <Button
               size="large"
               isExpanded={isPhone}
+              icon={isPhone ? undefined : AddCircleIcon}
               label={t("calendar.extraShift")}
               onPress={openExtraShiftSheet}
             />
@@ -99,6 +103,7 @@ export function CalendarScreen({ initialMachineId }: CalendarScreenProps): React
               variant="filled"
               size="large"
               isExpanded={isPhone}
+              icon={isPhone ? undefined : UnavailableIcon}
               label={t("calendar.noProduction")}
               onPress={openClosureSheet}
             />
@@ -163,6 +168,8 @@ function EmptyCalendarScreen(): ReactElement {
       >
         <Button
           variant="filled"
+          size="large"
+          icon={Add01Icon}
           label={t("common.addMachine")}
           onPress={() => router.push("/machines/new")}
         />

@@ -17,7 +17,7 @@ import { Column } from "@/ui/stack";
 import { TwoPane } from "@/ui/two-pane";
 
 import type { DraftDispatch, DraftState } from "./capture-draft";
-import { EarlyCaptureNotice, FailureNotice } from "./capture-notices";
+import { EarlyCaptureNotice, FailureNotice, UnreadableProductsNotice } from "./capture-notices";
 import type { CapturePreview } from "./capture-preview";
 import { DraftKeypad } from "./draft-keypad";
 import { LiveFigures } from "./live-figures";
@@ -28,7 +28,7 @@ import { PieceFields } from "./piece-fields";
 import { PiecesCard } from "./pieces-card";
 import { ProductSelect } from "./product-select";
 
-const MIN_TWO_PANE_HEIGHT = 720;
+const MIN_TWO_PANE_HEIGHT = 480;
 const MIN_STACKED_HEIGHT = 960;
 
 export type CaptureSection = "pieces" | "losses";
@@ -79,20 +79,37 @@ function PlannedOffBody(props: CaptureBodyProps): ReactElement {
 
 function TabletBody(props: CaptureBodyProps): ReactElement {
   const { captureContext, state, dispatch, preview, failures, plannedOffSwitch } = props;
-  const { hasTwoPanes } = useLayout();
+  const { hasTwoPanes, isLowTablet } = useLayout();
   const isFixed = useIsCaptureBodyFixed();
+  const figures = (
+    <LiveFigures preview={preview} targetOeePct={captureContext.machine.targetOeePct} />
+  );
   const pieces = <PiecesCard {...props} isFilling={hasTwoPanes && isFixed} />;
   const losses = (
     <>
       <LossesCard state={state} dispatch={dispatch} preview={preview} isScrollable={isFixed} />
       <FailureNotice failures={failures} />
       <EarlyCaptureNotice captureContext={captureContext} />
+      <UnreadableProductsNotice captureContext={captureContext} />
       {plannedOffSwitch}
     </>
   );
+  if (hasTwoPanes && isLowTablet) {
+    return (
+      <TwoPane
+        start={
+          <ScrollPane>
+            {figures}
+            {pieces}
+          </ScrollPane>
+        }
+        end={losses}
+      />
+    );
+  }
   return (
     <>
-      <LiveFigures preview={preview} targetOeePct={captureContext.machine.targetOeePct} />
+      {figures}
       {hasTwoPanes && <TwoPane start={pieces} end={losses} startRatio={0.4} />}
       {!hasTwoPanes && pieces}
       {!hasTwoPanes && losses}
@@ -134,10 +151,12 @@ function PhoneBody(props: CaptureBodyProps): ReactElement {
             <DraftKeypad
               target={state.target}
               dispatch={dispatch}
+              isCompact
               onPiecesDone={() => onSectionChange("losses")}
             />
           </Card>
           <EarlyCaptureNotice captureContext={captureContext} />
+          <UnreadableProductsNotice captureContext={captureContext} />
           {props.plannedOffSwitch}
         </ScrollPane>
       ) : (
@@ -153,6 +172,6 @@ const styles = StyleSheet.create({
   growing: { flexGrow: 1, flexShrink: 1 },
   // A small phone needs this part of the page margin for the last row of keys.
   phoneBody: { marginBottom: -spacing.sm },
-  phoneKeypad: { flexGrow: 1, padding: spacing.sm },
+  phoneKeypad: { flexGrow: 1, padding: spacing.xs },
   phonePieces: { gap: spacing.sm },
 });

@@ -68,7 +68,7 @@ export function CaptureForm({ source, isPlantQueue }: CaptureFormProps): ReactEl
   const { captureContext } = source;
   const { interval } = captureContext;
   const { t } = useTranslation();
-  const { isPhone, width } = useLayout();
+  const { isPhone, textWidth } = useLayout();
   const isBodyFixed = useIsCaptureBodyFixed();
   const titles = useCaptureTitles(source);
   const remainingIntervals = useRemainingIntervals({ source, isPlantQueue });
@@ -104,7 +104,7 @@ export function CaptureForm({ source, isPlantQueue }: CaptureFormProps): ReactEl
   }
 
   const [nextInterval] = remainingIntervals;
-  const isSwitchInHeader = width >= MIN_HEADER_SWITCH_WIDTH;
+  const isSwitchInHeader = textWidth >= MIN_HEADER_SWITCH_WIDTH;
   const plannedOffSwitch = (
     <SwitchRow
       label={t("common.noProductionPlanned")}
@@ -143,6 +143,7 @@ export function CaptureForm({ source, isPlantQueue }: CaptureFormProps): ReactEl
   return (
     <Screen
       {...titles}
+      isSingleLine
       leading="close"
       actions={actions}
       trailing={menu}

@@ -6,9 +6,9 @@ import { type IntervalReference, readCaptureSource } from "@/store/capture-reads
 import { useMachine, useNowMs } from "@/store/store-hooks";
 import { useQuery } from "@/store/use-query";
 import { Screen } from "@/ui/screen";
-import { SkeletonCard, SkeletonGroup } from "@/ui/skeleton";
 
 import { CaptureForm } from "./capture-form";
+import { CaptureSkeleton } from "./capture-skeleton";
 import { useLatestValue } from "./use-latest-value";
 
 interface CaptureScreenProps {
@@ -29,10 +29,7 @@ export function CaptureScreen({ reference, isPlantQueue }: CaptureScreenProps): 
       {query.status === "failed" ? (
         <FailureState failure={query.failure} onRetry={query.retry} />
       ) : (
-        <SkeletonGroup>
-          <SkeletonCard rowCount={1} />
-          <SkeletonCard rowCount={7} />
-        </SkeletonGroup>
+        <CaptureSkeleton />
       )}
     </Screen>
   );

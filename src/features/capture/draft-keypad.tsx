@@ -11,9 +11,11 @@ interface DraftKeypadProps {
   readonly dispatch: DraftDispatch;
   /** Called for "Next" in the last piece field. */
   readonly onPiecesDone?: () => void;
+  readonly isCompact?: boolean;
 }
 
-export function DraftKeypad({ target, dispatch, onPiecesDone }: DraftKeypadProps): ReactElement {
+export function DraftKeypad(props: DraftKeypadProps): ReactElement {
+  const { target, dispatch, onPiecesDone, isCompact } = props;
   const { t } = useTranslation();
 
   function focusNextField(): void {
@@ -31,6 +33,7 @@ export function DraftKeypad({ target, dispatch, onPiecesDone }: DraftKeypadProps
         label: target.field === "reason" ? t("common.done") : t("common.next"),
         onPress: focusNextField,
       }}
+      isCompact={isCompact}
       style={styles.keypad}
     />
   );

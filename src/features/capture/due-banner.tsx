@@ -79,13 +79,13 @@ export function DueBanner(): ReactElement | null {
 /** Lies over the screen's title and takes no touches, so it neither moves nor covers a control. */
 function BannerPanel({ title, message }: Announcement): ReactElement {
   const { colors } = useTheme();
-  const { isPhone, hasRail, pageMargin, width } = useLayout();
+  const { isPhone, isLowTablet, hasRail, pageMargin, width } = useLayout();
   const insets = useSafeAreaInsets();
   const isTabScreen = useSegments()[0] === "(tabs)";
   const railWidth = hasRail ? RAIL_WIDTH : 0;
   const left = insets.left + pageMargin + (isTabScreen ? railWidth : touchTargets.regular);
   const frame = {
-    top: insets.top + (isPhone ? spacing.sm : spacing.xl),
+    top: insets.top + (isPhone || isLowTablet ? spacing.sm : spacing.xl),
     left,
     width: isPhone ? width - left - pageMargin - touchTargets.large : TABLET_WIDTH,
   };

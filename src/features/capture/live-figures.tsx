@@ -30,7 +30,7 @@ export function LiveFigures({ preview, targetOeePct }: LiveFiguresProps): ReactE
   const { figures, totals } = preview;
   const { t } = useTranslation();
   const format = useFormat();
-  const { isPhone, width } = useLayout();
+  const { isPhone, isLowTablet, textWidth } = useLayout();
   const oeeTile = {
     label: t("common.oee"),
     shortLabel: t("common.oee"),
@@ -44,9 +44,9 @@ export function LiveFigures({ preview, targetOeePct }: LiveFiguresProps): ReactE
     tone: undefined,
   }));
 
-  if (!isPhone) {
+  if (!isPhone && !isLowTablet) {
     const badge =
-      width >= MIN_BADGE_WIDTH ? getTargetBadge(figures.oee, targetOeePct, format) : undefined;
+      textWidth >= MIN_BADGE_WIDTH ? getTargetBadge(figures.oee, targetOeePct, format) : undefined;
     return (
       <View>
         <FigureTiles
@@ -61,20 +61,20 @@ export function LiveFigures({ preview, targetOeePct }: LiveFiguresProps): ReactE
   }
   return (
     <Card isFlush>
-      <Row style={styles.phoneFigures}>
+      <Row gap="xs" style={styles.compactFigures}>
         {[oeeTile, ...factorTiles].map(({ label, shortLabel, value, tone }) => (
           <Column
             key={label}
-            style={styles.phoneFigure}
+            style={styles.compactFigure}
             accessible
             role="group"
             aria-label={`${label}, ${value}`}
           >
             <Text variant="caption" tone="secondary" numberOfLines={1}>
-              {shortLabel}
+              {isPhone ? shortLabel : label}
             </Text>
             <Text
-              variant={width < MIN_BODY_TEXT_WIDTH ? "small" : "body"}
+              variant={textWidth < MIN_BODY_TEXT_WIDTH ? "small" : "body"}
               weight="medium"
               tone={tone}
               isTabular
@@ -87,7 +87,7 @@ export function LiveFigures({ preview, targetOeePct }: LiveFiguresProps): ReactE
         ))}
         <OeeInfoButton />
       </Row>
-      <View style={styles.phoneBar}>
+      <View style={styles.compactBar}>
         <TimeSplitBar totals={totals} height={spacing.sm} />
       </View>
     </Card>
@@ -96,7 +96,7 @@ export function LiveFigures({ preview, targetOeePct }: LiveFiguresProps): ReactE
 
 const styles = StyleSheet.create({
   infoButton: { position: "absolute", top: spacing.xxs, right: spacing.xxs },
-  phoneFigures: { paddingLeft: spacing.md, paddingTop: spacing.xs },
-  phoneFigure: { flexGrow: 1, flexShrink: 1 },
-  phoneBar: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  compactFigures: { paddingLeft: spacing.md, paddingTop: spacing.xs },
+  compactFigure: { flexGrow: 1, flexShrink: 1 },
+  compactBar: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

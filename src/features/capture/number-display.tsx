@@ -7,6 +7,7 @@ import type { TextTone } from "@/theme/colors";
 import { useTheme } from "@/theme/theme-provider";
 import { radii, spacing, typography } from "@/theme/tokens";
 import { useLayout } from "@/theme/use-layout";
+import { useSafeAreaHeight } from "@/theme/use-safe-area-height";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { Touchable } from "@/ui/touchable";
@@ -14,7 +15,7 @@ import { Touchable } from "@/ui/touchable";
 /** A longer text does not fit half a phone's width at the figure size. */
 const MAX_FIGURE_LENGTH = 5;
 /** A lower phone shows smaller digits, which keeps the whole keypad in view. */
-const MIN_FIGURE_WINDOW_HEIGHT = 800;
+const MIN_FIGURE_SAFE_AREA_HEIGHT = 800;
 
 interface NumberDisplayProps {
   readonly label: string;
@@ -24,6 +25,8 @@ interface NumberDisplayProps {
   readonly caption?: string;
   readonly captionTone?: TextTone;
   readonly error?: string;
+  /** Centers the texts in a field that is stretched to the height of the keypad. */
+  readonly isCentered?: boolean;
   readonly isActive: boolean;
   readonly onPress: () => void;
 }
@@ -35,8 +38,9 @@ export function NumberDisplay(props: NumberDisplayProps): ReactElement {
   const { colors } = useTheme();
   const { formatInteger } = useFormat();
   const text = value === undefined ? placeholder : formatInteger(value);
-  const { isPhone, height } = useLayout();
-  const variant = isPhone && height < MIN_FIGURE_WINDOW_HEIGHT ? "title" : "figure";
+  const { isPhone } = useLayout();
+  const height = useSafeAreaHeight();
+  const variant = isPhone && height < MIN_FIGURE_SAFE_AREA_HEIGHT ? "title" : "figure";
   const restingColor = isActive ? colors.primary : colors.controlBorder;
   const borderColor = error === undefined ? restingColor : colors.danger.fill;
   return (
@@ -48,6 +52,7 @@ export function NumberDisplay(props: NumberDisplayProps): ReactElement {
       onPress={props.onPress}
       style={[
         styles.field,
+        props.isCentered && styles.centeredField,
         isActive && styles.activeField,
         { borderColor, backgroundColor: colors.surface },
       ]}
@@ -90,6 +95,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
   },
+  centeredField: { justifyContent: "center" },
   activeField: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderWidth: 2 },
   caret: { width: spacing.xxs, alignSelf: "stretch", marginVertical: spacing.xs },
 });

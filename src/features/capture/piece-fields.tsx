@@ -30,6 +30,7 @@ export function PieceFields(props: PieceFieldsProps): ReactElement {
     return {
       value: state.draft[field],
       error: describeField(failures, field),
+      isCentered: isStacked,
       isActive: state.target.field === field,
       onPress: () => dispatch({ type: "focus", target: { field } }),
     };

@@ -19,7 +19,7 @@ interface PiecesCardProps extends PieceFieldsProps {
 
 export function PiecesCard(props: PiecesCardProps): ReactElement {
   const { t } = useTranslation();
-  const { hasTwoPanes } = useLayout();
+  const { hasTwoPanes, isLowTablet } = useLayout();
   const keypad = <DraftKeypad target={props.state.target} dispatch={props.dispatch} />;
   return (
     <Card
@@ -27,15 +27,15 @@ export function PiecesCard(props: PiecesCardProps): ReactElement {
       trailing={<ProductSelect {...props} variant="card" />}
       style={props.isFilling && styles.growing}
     >
-      {hasTwoPanes ? (
+      {hasTwoPanes && !isLowTablet ? (
         <>
           <PieceFields {...props} />
           {keypad}
         </>
       ) : (
-        <Row gap="lg" align="stretch">
+        <Row gap="lg" align="stretch" style={styles.growing}>
           <PieceFields {...props} isStacked />
-          <Column flex={2}>{keypad}</Column>
+          <Column flex={isLowTablet ? 1.5 : 2}>{keypad}</Column>
         </Row>
       )}
     </Card>

@@ -29,7 +29,7 @@ interface DashboardActionsProps {
 export function DashboardActions({ machineId, shift }: DashboardActionsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isPhone, width } = useLayout();
+  const { isPhone, textWidth } = useLayout();
   const target = findCaptureTarget(shift?.intervals ?? [], useMachineState(machineId), useNowMs());
 
   function getCaptureLabel(): string {
@@ -41,7 +41,7 @@ export function DashboardActions({ machineId, shift }: DashboardActionsProps): R
 
   return (
     <>
-      {width >= MIN_FULL_HEADER_WIDTH && <AnalysisButtons machineId={machineId} isInHeader />}
+      {textWidth >= MIN_FULL_HEADER_WIDTH && <AnalysisButtons machineId={machineId} isInHeader />}
       <Button
         label={t("common.breakdown")}
         icon={Wrench01Icon}

@@ -30,11 +30,11 @@ interface DashboardBodyProps {
 }
 
 export function DashboardBody({ machine, dashboard, isFixed }: DashboardBodyProps): ReactElement {
-  const { isPhone, width } = useLayout();
+  const { isPhone, hasTwoPanes, textWidth } = useLayout();
   const nowMs = useNowMs();
   const { shift, handover } = dashboard;
   const notices = <DashboardNotices machine={machine} dashboard={dashboard} />;
-  const analysisButtons = (width < MIN_FULL_HEADER_WIDTH || machine.archived) && (
+  const analysisButtons = (textWidth < MIN_FULL_HEADER_WIDTH || machine.archived) && (
     <Row gap="sm">
       <AnalysisButtons machineId={machine.id} />
     </Row>
@@ -64,18 +64,19 @@ export function DashboardBody({ machine, dashboard, isFixed }: DashboardBodyProp
     />
   );
 
-  if (isFixed) {
+  if (hasTwoPanes) {
+    const figures = (
+      <>
+        {oeeCard}
+        {analysisButtons}
+        {pieceTiles}
+        {topLosses}
+      </>
+    );
     return (
       <TwoPane
-        startRatio={0.3}
-        start={
-          <ScrollPane>
-            {oeeCard}
-            {analysisButtons}
-            {pieceTiles}
-            {topLosses}
-          </ScrollPane>
-        }
+        startRatio={textWidth < MIN_FULL_HEADER_WIDTH ? 0.36 : 0.3}
+        start={isFixed ? <ScrollPane>{figures}</ScrollPane> : figures}
         end={
           <>
             {notices}
@@ -138,7 +139,11 @@ function NoIntervalsState({ machine }: { readonly machine: Machine }): ReactElem
       title={t("dashboard.empty.noShiftTitle")}
       message={t("dashboard.empty.noShiftMessage")}
     >
-      <Button label={t("common.openSetup")} onPress={() => openSetup(machine.id)} />
+      <Button
+        variant="filled"
+        label={t("common.openSetup")}
+        onPress={() => openSetup(machine.id)}
+      />
     </EmptyState>
   );
 }

@@ -17,6 +17,7 @@ import { useSafeAreaHeight } from "@/theme/use-safe-area-height";
 import { IconButton } from "@/ui/icon-button";
 import { Screen } from "@/ui/screen";
 import { SkeletonCard, SkeletonGroup } from "@/ui/skeleton";
+import { TwoPane } from "@/ui/two-pane";
 
 import { DashboardActions } from "./dashboard-actions";
 import { DashboardBody } from "./dashboard-body";
@@ -80,8 +81,16 @@ function MachineDashboard({ machine, selection }: MachineDashboardProps): ReactE
     }
     return (
       <SkeletonGroup>
-        <SkeletonCard rowCount={3} />
-        <SkeletonCard rowCount={6} />
+        <TwoPane
+          startRatio={0.3}
+          start={
+            <>
+              <SkeletonCard rowCount={5} />
+              <SkeletonCard rowCount={4} />
+            </>
+          }
+          end={<SkeletonCard rowCount={10} />}
+        />
       </SkeletonGroup>
     );
   }
@@ -90,6 +99,7 @@ function MachineDashboard({ machine, selection }: MachineDashboardProps): ReactE
     <Screen
       title={machine.name}
       subtitle={subtitle}
+      isSingleLine
       leading="back"
       body={isFixed ? "fixed" : "scroll"}
       actions={

@@ -18,6 +18,8 @@ import { Text } from "@/ui/text";
 import type { ShiftSummary } from "./shift-summary";
 
 const FACTORS = ["availability", "performance", "quality"] as const;
+/** With less room, as at a large font size, each factor has its own line. */
+const MIN_INLINE_FACTORS_WIDTH = 330;
 
 interface OeeCardProps {
   readonly summary: ShiftSummary;
@@ -28,13 +30,14 @@ export function OeeCard({ summary, targetOeePct }: OeeCardProps): ReactElement {
   const { figures, totals, dueIntervals } = summary;
   const { t } = useTranslation();
   const format = useFormat();
-  const { isPhone } = useLayout();
+  const { isPhone, textWidth } = useLayout();
+  const isInline = isPhone && textWidth >= MIN_INLINE_FACTORS_WIDTH;
   const badge = getTargetBadge(figures.oee, targetOeePct, format) ?? {
     label: t("common.target", { value: format.formatTargetPct(targetOeePct) }),
   };
   const captured = totals.capturedCount;
   const count = captured + dueIntervals.length;
-  const FactorStack = isPhone ? Row : Column;
+  const FactorStack = isInline ? Row : Column;
   return (
     <Card>
       <Column gap="sm">
@@ -56,7 +59,7 @@ export function OeeCard({ summary, targetOeePct }: OeeCardProps): ReactElement {
         </Row>
         <FactorStack gap="md">
           {FACTORS.map((factor) => (
-            <Factor key={factor} factor={factor} ratio={figures[factor]} />
+            <Factor key={factor} factor={factor} ratio={figures[factor]} isInline={isInline} />
           ))}
         </FactorStack>
         {count > 0 && (
@@ -72,13 +75,14 @@ export function OeeCard({ summary, targetOeePct }: OeeCardProps): ReactElement {
 interface FactorProps {
   readonly factor: (typeof FACTORS)[number];
   readonly ratio: number | null;
+  /** Whether the factor shares a row with the others. */
+  readonly isInline: boolean;
 }
 
-function Factor({ factor, ratio }: FactorProps): ReactElement {
+function Factor({ factor, ratio, isInline }: FactorProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatPercent } = useFormat();
-  const { isPhone } = useLayout();
   const label = t(`common.${factor}`);
   const value = formatPercent(ratio);
   const lossColors = {
@@ -90,29 +94,29 @@ function Factor({ factor, ratio }: FactorProps): ReactElement {
     { value: ratio ?? 0, color: colors.success.fill },
     { value: 1 - (ratio ?? 1), color: lossColors[factor] },
   ];
-  const TextStack = isPhone ? Column : Row;
+  const TextStack = isInline ? Column : Row;
   return (
     <Column
       accessible
       role="group"
       aria-label={`${label}, ${value}`}
       gap="xs"
-      style={isPhone && styles.phoneFactor}
+      style={isInline && styles.inlineFactor}
     >
       <TextStack justify="space-between">
         <Text variant="small" tone="secondary" numberOfLines={1}>
           {label}
         </Text>
-        <Text variant={isPhone ? "heading" : "body"} weight="medium" isTabular>
+        <Text variant={isInline ? "heading" : "body"} weight="medium" isTabular>
           {value}
         </Text>
       </TextStack>
-      <SplitBar segments={segments} height={isPhone ? spacing.xs : spacing.sm} />
+      <SplitBar segments={segments} height={isInline ? spacing.xs : spacing.sm} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  phoneFactor: { flexGrow: 1, flexShrink: 1 },
+  inlineFactor: { flexGrow: 1, flexShrink: 1 },
   infoButton: { marginRight: -spacing.md },
 });

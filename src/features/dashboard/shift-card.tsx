@@ -42,7 +42,7 @@ function getInitialIndex(rows: readonly IntervalSummary[], listHeight: number): 
 
 export function ShiftCard(props: ShiftCardProps): ReactElement {
   const { machine, dashboard, shift, rows, isScrollable } = props;
-  const { isPhone, height } = useLayout();
+  const { isPhone, isLowTablet, height } = useLayout();
   const [listHeight, setListHeight] = useState<number>();
   const tabletRowHeight = isScrollable ? getRowHeight(rows, listHeight ?? 0) : STACKED_ROW_HEIGHT;
   const productChangeIds = listProductChangeIds(rows, machine.currentProductId);
@@ -54,7 +54,7 @@ export function ShiftCard(props: ShiftCardProps): ReactElement {
           row={row}
           targetOeePct={machine.targetOeePct}
           isProductShown={productChangeIds.includes(row.interval.id)}
-          minHeight={isPhone ? touchTargets.large : tabletRowHeight}
+          minHeight={isPhone || isLowTablet ? touchTargets.large : tabletRowHeight}
         />
         {row.breakdowns.map(({ breakdown, minutes }) => (
           <BreakdownLink key={breakdown.id} breakdown={breakdown} minutes={minutes} hasDivider />

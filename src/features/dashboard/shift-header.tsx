@@ -19,10 +19,11 @@ import { Legend } from "@/ui/legend";
 import { PeriodStepper } from "@/ui/period-stepper";
 import { Column, Row } from "@/ui/stack";
 
+import { MIN_FULL_HEADER_WIDTH } from "./dashboard-actions";
 import { selectShift } from "./dashboard-navigation";
 
 /** A fixed width keeps "Next shift" under the finger while the labels change. */
-const TABLET_STEPPER_WIDTH = 368;
+const TABLET_STEPPER_WIDTH = 400;
 
 interface ShiftHeaderProps {
   readonly dashboard: Dashboard;
@@ -34,13 +35,14 @@ export function ShiftHeader({ dashboard, shift }: ShiftHeaderProps): ReactElemen
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDay, formatDate, formatTimeRange } = useFormat();
-  const { isPhone } = useLayout();
+  const { isPhone, hasTwoPanes, textWidth } = useLayout();
   const today = toLocalDay(useNowMs());
   const shifts = useAppState((state) => state.shifts);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { productionDay } = shift;
   const isThisYear = productionDay.slice(0, 4) === today.slice(0, 4);
   const day = isThisYear ? formatDay(productionDay) : formatDate(productionDay);
+  const hasLegendRoom = hasTwoPanes ? textWidth >= MIN_FULL_HEADER_WIDTH : !isPhone;
   const Stack = isPhone ? Column : Row;
   return (
     <Stack justify="space-between" style={!isPhone && styles.tabletHeader}>
@@ -63,9 +65,12 @@ export function ShiftHeader({ dashboard, shift }: ShiftHeaderProps): ReactElemen
           icon={Clock01Icon}
           label={t("dashboard.shift.current")}
           onPress={() => selectShift(undefined)}
+          style={styles.currentButton}
         />
       )}
-      {isCurrent && !isPhone && <Legend items={getTimeSplitSegments(EMPTY_TOTALS, colors, t)} />}
+      {isCurrent && hasLegendRoom && (
+        <Legend items={getTimeSplitSegments(EMPTY_TOTALS, colors, t)} />
+      )}
       <DayPicker
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
@@ -80,5 +85,6 @@ export function ShiftHeader({ dashboard, shift }: ShiftHeaderProps): ReactElemen
 
 const styles = StyleSheet.create({
   tabletHeader: { gap: spacing.sm, paddingRight: spacing.lg },
+  currentButton: { flexShrink: 1 },
   tabletStepper: { width: TABLET_STEPPER_WIDTH },
 });

@@ -12,11 +12,13 @@ import { Button } from "@/ui/button";
 import { FLOATING_ACTION_CLEARANCE } from "@/ui/screen";
 import { Row } from "@/ui/stack";
 
+import { AddMachineTile } from "./add-machine-tile";
 import { MachineCard } from "./machine-card";
 import { MachineListHeader } from "./machine-list-header";
 
 /** The window width that one column needs, its share of the rail and the margins included. */
 const MIN_COLUMN_WIDTH = 390;
+const ADD_TILE = "addTile";
 
 interface MachineGridProps {
   readonly machines: readonly Machine[];
@@ -24,16 +26,21 @@ interface MachineGridProps {
 }
 
 export function MachineGrid({ machines, hasArchivedMachines }: MachineGridProps): ReactElement {
-  const { width, isPhone } = useLayout();
+  const { textWidth, isPhone } = useLayout();
+  const columnCount = Math.max(1, Math.floor(textWidth / MIN_COLUMN_WIDTH));
+  const hasFreeCell = machines.length % columnCount !== 0;
+  const cells: readonly (Machine | typeof ADD_TILE)[] = hasFreeCell
+    ? [...machines, ADD_TILE]
+    : machines;
   return (
     <View style={styles.grid}>
       <FlashList
-        data={machines}
-        numColumns={Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH))}
-        keyExtractor={({ id }) => id}
+        data={cells}
+        numColumns={columnCount}
+        keyExtractor={(cell) => (cell === ADD_TILE ? cell : cell.id)}
         renderItem={({ item }) => (
           <View style={styles.cell}>
-            <MachineCard machine={item} />
+            {item === ADD_TILE ? <AddMachineTile /> : <MachineCard machine={item} />}
           </View>
         )}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -48,8 +55,10 @@ export function MachineGrid({ machines, hasArchivedMachines }: MachineGridProps)
 
 function ArchiveLink(): ReactElement {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  // On a phone, the floating button occupies the right half.
   return (
-    <Row justify="center">
+    <Row justify={isPhone ? "flex-start" : "center"}>
       <Button
         variant="ghost"
         icon={Archive02Icon}

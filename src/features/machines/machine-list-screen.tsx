@@ -16,6 +16,7 @@ import { Screen } from "@/ui/screen";
 
 import { findPlantShiftName } from "./card-display";
 import { EmptyMachineList } from "./empty-machine-list";
+import { FirstSteps } from "./first-steps";
 import { MachineGrid } from "./machine-grid";
 
 export function MachineListScreen(): ReactElement {
@@ -35,6 +36,7 @@ export function MachineListScreen(): ReactElement {
       <Screen title={title}>
         <StorageNotices />
         <EmptyMachineList hasArchivedMachines={hasArchivedMachines} />
+        {!hasArchivedMachines && <FirstSteps />}
       </Screen>
     );
   }
@@ -54,6 +56,7 @@ export function MachineListScreen(): ReactElement {
     <Screen
       title={title}
       subtitle={[formatDay(nowMs), shiftName, formatTime(nowMs)].filter(Boolean).join(" · ")}
+      isSingleLine
       body="list"
       floatingAction={isPhone && captureButton}
       trailing={

@@ -1,17 +1,21 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
+import { Fragment, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Machine, Product } from "@/domain/machine";
 import { useFormat } from "@/i18n/use-format";
 import { Card } from "@/ui/card";
+import { ScrollPane } from "@/ui/scroll-pane";
 import { SearchField } from "@/ui/search-field";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 
 import { searchProducts } from "./product-form";
 import { ProductRow } from "./product-row";
+
+/** A virtualized list needs a fixed height, which would leave a short list's card mostly empty. */
+const MAX_UNVIRTUALIZED_COUNT = 12;
 
 interface ProductListProps {
   readonly products: readonly Product[];
@@ -24,37 +28,65 @@ export function ProductList({ products, machine, onSelect }: ProductListProps): 
   const { language, formatNumber } = useFormat();
   const [searchText, setSearchText] = useState("");
   const fastestCycleSec = Math.min(...products.map(({ idealCycleSec }) => idealCycleSec));
+  const matches = searchProducts(products, searchText, language);
+
+  function renderRow(product: Product, index: number): ReactElement {
+    return (
+      <ProductRow
+        product={product}
+        isCurrent={product.id === machine.currentProductId}
+        fastestCycleSec={fastestCycleSec}
+        hasDivider={index > 0}
+        onPress={() => onSelect(product)}
+      />
+    );
+  }
+
+  const hint = (
+    <Text variant="small" tone="secondary">
+      {t("products.defaultCycle", { seconds: formatNumber(machine.idealCycleSec, 3) })}
+    </Text>
+  );
   return (
     <>
       <SearchField label={t("products.search")} value={searchText} onChangeText={setSearchText} />
-      <Card isFlush style={styles.card}>
-        <FlashList
-          data={searchProducts(products, searchText, language)}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => (
-            <ProductRow
-              product={item}
-              isCurrent={item.id === machine.currentProductId}
-              fastestCycleSec={fastestCycleSec}
-              onPress={() => onSelect(item)}
+      {matches.length > MAX_UNVIRTUALIZED_COUNT ? (
+        <>
+          <Card isFlush style={styles.card}>
+            <FlashList
+              data={matches}
+              keyExtractor={({ id }) => id}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              maintainVisibleContentPosition={{ disabled: true }}
+              renderItem={({ item, index }) => renderRow(item, index)}
             />
-          )}
-          ListEmptyComponent={
-            <Column padding="xl">
-              <Text tone="secondary" align="center">
-                {t("common.noMatches")}
-              </Text>
-            </Column>
-          }
-        />
-      </Card>
-      <Text variant="small" tone="secondary">
-        {t("products.defaultCycle", { seconds: formatNumber(machine.idealCycleSec, 3) })}
-      </Text>
+          </Card>
+          {hint}
+        </>
+      ) : (
+        <ScrollPane>
+          <Card isFlush>
+            {matches.map((product, index) => (
+              <Fragment key={product.id}>{renderRow(product, index)}</Fragment>
+            ))}
+            {matches.length === 0 && <NoMatches />}
+          </Card>
+          {hint}
+        </ScrollPane>
+      )}
     </>
+  );
+}
+
+function NoMatches(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column padding="xl">
+      <Text tone="secondary" align="center">
+        {t("common.noMatches")}
+      </Text>
+    </Column>
   );
 }
 

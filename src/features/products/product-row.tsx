@@ -8,7 +8,6 @@ import { useFormat } from "@/i18n/use-format";
 import { useTheme } from "@/theme/theme-provider";
 import { useLayout } from "@/theme/use-layout";
 import { Badge } from "@/ui/badge";
-import { Divider } from "@/ui/divider";
 import { ListRow } from "@/ui/list-row";
 import { Meter } from "@/ui/meter";
 import { Column, Row } from "@/ui/stack";
@@ -19,6 +18,7 @@ interface ProductRowProps {
   readonly isCurrent: boolean;
   /** The shortest cycle time of the machine's products, whose speed bar is full. */
   readonly fastestCycleSec: number;
+  readonly hasDivider: boolean;
   readonly onPress: () => void;
 }
 
@@ -26,6 +26,7 @@ export function ProductRow({
   product,
   isCurrent,
   fastestCycleSec,
+  hasDivider,
   onPress,
 }: ProductRowProps): ReactElement {
   const { t } = useTranslation();
@@ -40,37 +41,35 @@ export function ProductRow({
   const hasStatus = isCurrent || !active;
   const status = t(active ? "products.current" : "common.inactive");
   return (
-    <>
-      <ListRow
-        title={name}
-        subtitle={hasTwoPanes ? undefined : speedText}
-        tone={active ? "primary" : "secondary"}
-        accessibilityLabel={(hasStatus ? [name, speedText, status] : [name, speedText]).join(", ")}
-        onPress={onPress}
-        trailing={
-          <>
-            {hasStatus && <Badge label={status} tone={active ? "success" : "neutral"} />}
-            {hasTwoPanes && (
-              <Row gap="xl" style={styles.speed}>
-                <Text isTabular align="right" style={styles.figure}>
-                  {cycleText}
-                </Text>
-                <Column flex={2}>
-                  <Meter
-                    ratio={fastestCycleSec / idealCycleSec}
-                    color={active ? colors.info.fill : colors.controlBorder}
-                  />
-                </Column>
-                <Text isTabular align="right" tone="secondary" style={styles.figure}>
-                  {rateText}
-                </Text>
-              </Row>
-            )}
-          </>
-        }
-      />
-      <Divider />
-    </>
+    <ListRow
+      title={name}
+      subtitle={hasTwoPanes ? undefined : speedText}
+      tone={active ? "primary" : "secondary"}
+      accessibilityLabel={(hasStatus ? [name, speedText, status] : [name, speedText]).join(", ")}
+      hasDivider={hasDivider}
+      onPress={onPress}
+      trailing={
+        <>
+          {hasStatus && <Badge label={status} tone={active ? "success" : "neutral"} />}
+          {hasTwoPanes && (
+            <Row gap="xl" style={styles.speed}>
+              <Text isTabular align="right" style={styles.figure}>
+                {cycleText}
+              </Text>
+              <Column flex={2}>
+                <Meter
+                  ratio={fastestCycleSec / idealCycleSec}
+                  color={active ? colors.info.fill : colors.controlBorder}
+                />
+              </Column>
+              <Text isTabular align="right" tone="secondary" style={styles.figure}>
+                {rateText}
+              </Text>
+            </Row>
+          )}
+        </>
+      }
+    />
   );
 }
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { lightColors, reasonColors } from "@/theme/colors";
 import { radii, spacing, touchTargets } from "@/theme/tokens";
+import { useLayout } from "@/theme/use-layout";
 import { Field } from "@/ui/field";
 import { Row } from "@/ui/stack";
 import { Touchable } from "@/ui/touchable";
@@ -17,10 +18,17 @@ interface ColourFieldProps {
 
 export function ColourField({ value, onChange }: ColourFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const label = t("setup.reasons.colour");
   return (
     <Field label={label}>
-      <Row role="radiogroup" aria-label={label} gap="sm" isWrapping>
+      <Row
+        role="radiogroup"
+        aria-label={label}
+        gap="sm"
+        isWrapping
+        style={isPhone && styles.phoneGrid}
+      >
         {reasonColors.map((colour, index) => (
           <Touchable
             key={colour}
@@ -44,6 +52,8 @@ export function ColourField({ value, onChange }: ColourFieldProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  // Two rows of five.
+  phoneGrid: { maxWidth: 5 * touchTargets.regular + 4 * spacing.sm },
   target: { width: touchTargets.regular, height: touchTargets.regular, padding: spacing.xxs },
   swatch: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: radii.full },
 });

@@ -82,7 +82,7 @@ export function MachineFieldsCard({ state, trailing }: MachineFieldsCardProps): 
 }
 
 const styles = StyleSheet.create({
-  textField: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  textField: { flexGrow: 1, flexShrink: 1, flexBasis: 264 },
   intervalField: { flex: 3 },
   targetField: { flex: 2 },
 });

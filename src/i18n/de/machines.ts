@@ -8,6 +8,12 @@ export const machinesTexts: Translation<typeof english> = {
     message: "Name und Taktzeit genügen. In einer Minute können Sie die OEE erfassen.",
     restore: "Sicherung wiederherstellen",
   },
+  firstSteps: {
+    capture: { title: "Stündlich erfassen", message: "Stückzahl und Verlustgründe eintragen." },
+    evaluate: { title: "Größten Verlust finden", message: "Die OEE zeigt, wo die Zeit bleibt." },
+    improve: { title: "Maßnahme umsetzen", message: "Taktlog misst, ob sie wirkt." },
+  },
+  addAnother: "Weitere Maschine anlegen",
   allArchived: {
     title: "Alle Maschinen sind archiviert",
     message: "Legen Sie eine Maschine an oder holen Sie eine aus dem Archiv zurück.",
@@ -22,8 +28,8 @@ export const machinesTexts: Translation<typeof english> = {
     dayUnavailable: "Die heutigen Daten sind nicht verfügbar",
     topLoss: "Hauptverlust: {{reasonName}}",
     noLosses: "Keine Verluste",
-    yesterday: "Gestern {{oee}}",
-    nothingCaptured: "Noch nichts erfasst",
+    previousDay: "{{day}}: {{oee}}",
+    nothingCaptured: "Heute nichts erfasst",
     due: "{{dueCount}} fällig",
     upToDate: "Aktuell",
   },

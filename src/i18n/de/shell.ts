@@ -12,7 +12,7 @@ export const shellTexts: Translation<typeof english> = {
   crash: {
     title: "Diese Ansicht lässt sich nicht anzeigen",
     message:
-      "Ihre gespeicherten Daten bleiben erhalten. Bitte versuchen Sie es erneut. ({{detail}})",
+      "Ihre gespeicherten Daten bleiben erhalten. Bitte versuchen Sie es erneut.\n\nDetails: {{detail}}",
   },
   storageFull: {
     title: "Der Gerätespeicher ist voll",

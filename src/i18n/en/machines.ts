@@ -5,6 +5,12 @@ export const machinesTexts = {
     message: "A name and a cycle time are enough. You can capture OEE a minute from now.",
     restore: "Restore a backup",
   },
+  firstSteps: {
+    capture: { title: "Capture every hour", message: "Enter the pieces and why time was lost." },
+    evaluate: { title: "Find the largest loss", message: "OEE shows where the time goes." },
+    improve: { title: "Take action", message: "Taktlog measures whether it worked." },
+  },
+  addAnother: "Add another machine",
   allArchived: {
     title: "All machines are archived",
     message: "Add a machine, or bring one back from the archive.",
@@ -19,8 +25,8 @@ export const machinesTexts = {
     dayUnavailable: "Today’s data is not available",
     topLoss: "Top loss: {{reasonName}}",
     noLosses: "No losses",
-    yesterday: "Yesterday {{oee}}",
-    nothingCaptured: "Nothing captured yet",
+    previousDay: "{{day}}: {{oee}}",
+    nothingCaptured: "Nothing captured today",
     due: "{{dueCount}} due",
     upToDate: "Up to date",
   },

@@ -3,12 +3,12 @@ export const shellTexts = {
   startFailed: "Taktlog cannot open its data",
   notFound: {
     title: "Nothing here",
-    message: "This page does not exist, or what it showed has been deleted.",
+    message: "This screen does not exist, or what it showed has been deleted.",
     action: "Go to the machines",
   },
   crash: {
     title: "This screen could not be shown",
-    message: "Everything you saved is safe. Please try again. ({{detail}})",
+    message: "Everything you saved is safe. Please try again.\n\nDetails: {{detail}}",
   },
   storageFull: {
     title: "The device is full",
