@@ -4,11 +4,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Machine } from "@/domain/machine";
+import { ALL_MACHINES, listMachineOptions, toMachineId } from "@/features/machines/machine-options";
 import { useLayout } from "@/theme/use-layout";
 import { Button, type ButtonVariant } from "@/ui/button";
 import { SelectButton } from "@/ui/select-button";
 
-const ALL_MACHINES = "";
 // A long machine name must leave room for the screen title.
 const PHONE_FILTER_MAX_WIDTH = 176;
 
@@ -49,12 +49,9 @@ export function MachineFilter({ machines, machineId, onChange }: MachineFilterPr
   return (
     <SelectButton
       label={t("common.machine")}
-      options={[
-        { value: ALL_MACHINES, label: t("common.allMachines") },
-        ...machines.map(({ id, name }) => ({ value: id, label: name })),
-      ]}
+      options={listMachineOptions(machines, t)}
       value={machineId ?? ALL_MACHINES}
-      onChange={(value) => onChange(value === ALL_MACHINES ? null : value)}
+      onChange={(value) => onChange(toMachineId(value))}
       style={isPhone && { maxWidth: PHONE_FILTER_MAX_WIDTH }}
     />
   );

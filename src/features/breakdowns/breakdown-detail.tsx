@@ -8,6 +8,7 @@ import { FailureState } from "@/features/failures/failure-state";
 import { useFormat } from "@/i18n/use-format";
 import { readBreakdownDetail } from "@/store/breakdown-allocation-reads";
 import { useMachine, useNowMs } from "@/store/store-hooks";
+import { useLatestValue } from "@/store/use-latest-value";
 import { usePhotoFileUri } from "@/store/use-photo-file-uri";
 import { useQuery } from "@/store/use-query";
 import { useLayout } from "@/theme/use-layout";
@@ -25,7 +26,6 @@ import { formatBreakdownTimes, formatLogDay } from "./breakdown-display";
 import type { BreakdownReference } from "./breakdown-hrefs";
 import { OngoingBreakdownNotice } from "./ongoing-breakdown-notice";
 import { PhotoGallery } from "./photo-gallery";
-import { useLatestValue } from "./use-latest-value";
 import { usePhotoTileSize } from "./use-photo-tile-size";
 import { useReasonLabel } from "./use-reason-label";
 

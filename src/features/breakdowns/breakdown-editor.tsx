@@ -7,6 +7,7 @@ import { useFailureText } from "@/features/failures/use-failure-text";
 import { useFormat } from "@/i18n/use-format";
 import { type BreakdownFormSource, readBreakdownPreview } from "@/store/breakdown-form-reads";
 import { useNowMs } from "@/store/store-hooks";
+import { useLatestValue } from "@/store/use-latest-value";
 import { useQuery } from "@/store/use-query";
 import { useLayout } from "@/theme/use-layout";
 import { Button } from "@/ui/button";
@@ -21,7 +22,6 @@ import { PhotosCard } from "./photos-card";
 import { PreviewCard } from "./preview-card";
 import { ReasonCard } from "./reason-card";
 import { useBreakdownForm } from "./use-breakdown-form";
-import { useLatestValue } from "./use-latest-value";
 import { WhenCard } from "./when-card";
 
 interface BreakdownEditorProps {

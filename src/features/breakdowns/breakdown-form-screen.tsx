@@ -9,6 +9,7 @@ import { FailureState } from "@/features/failures/failure-state";
 import { NotFoundScreen } from "@/features/failures/not-found-screen";
 import { type BreakdownFormTarget, readBreakdownFormSource } from "@/store/breakdown-form-reads";
 import { useAppState, useMachine } from "@/store/store-hooks";
+import { useLatestValue } from "@/store/use-latest-value";
 import { useQuery } from "@/store/use-query";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
@@ -18,7 +19,6 @@ import { SkeletonCard, SkeletonGroup } from "@/ui/skeleton";
 import { TwoPane } from "@/ui/two-pane";
 
 import { BreakdownEditor } from "./breakdown-editor";
-import { useLatestValue } from "./use-latest-value";
 
 interface BreakdownFormScreenProps extends BreakdownFormTarget {
   /** Whether saving opens the machine's log in place of the form, instead of going back. */

@@ -10,6 +10,7 @@ import type { ExtraShift } from "@/domain/calendar";
 import { getPeriod } from "@/domain/period";
 import { toLocalDay } from "@/domain/time";
 import { FailureState } from "@/features/failures/failure-state";
+import { ALL_MACHINES, listMachineOptions, toMachineId } from "@/features/machines/machine-options";
 import { useServices } from "@/platform/services-context";
 import { readCalendar } from "@/store/calendar-reads";
 import type { ClosureInput } from "@/store/closure-commands";
@@ -27,7 +28,6 @@ import { ClosureSheet } from "./closure-sheet";
 import { DayCard } from "./day-card";
 import { EntriesCard } from "./entries-card";
 import { ExtraShiftSheet } from "./extra-shift-sheet";
-import { ALL_MACHINES, listMachineOptions, toMachineId } from "./machine-options";
 import { MonthCard } from "./month-card";
 
 const MONTH_PANE_RATIO = 0.63;

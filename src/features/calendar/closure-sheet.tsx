@@ -7,6 +7,7 @@ import { useFailureText } from "@/features/failures/use-failure-text";
 import { useCommandFeedback } from "@/features/forms/use-command-feedback";
 import { useDraft } from "@/features/forms/use-draft";
 import { useValidation } from "@/features/forms/use-validation";
+import { ALL_MACHINES, listMachineOptions, toMachineId } from "@/features/machines/machine-options";
 import { LabelledProgress } from "@/features/setup/labelled-progress";
 import { SheetButtons } from "@/features/setup/sheet-buttons";
 import { addClosure, type ClosureInput } from "@/store/closure-commands";
@@ -20,7 +21,6 @@ import { TextField } from "@/ui/text-field";
 import { useSubmit } from "@/ui/use-submit";
 
 import { listDistinctShiftNames } from "./calendar-days";
-import { ALL_MACHINES, listMachineOptions, toMachineId } from "./machine-options";
 
 /** The option value that stands for a `shiftName` of `null`. A shift's name is never empty. */
 const WHOLE_DAY = "";

@@ -7,6 +7,7 @@ import { useFailureText } from "@/features/failures/use-failure-text";
 import { useCommandFeedback } from "@/features/forms/use-command-feedback";
 import { useDraft } from "@/features/forms/use-draft";
 import { useValidation } from "@/features/forms/use-validation";
+import { ALL_MACHINES, listMachineOptions, toMachineId } from "@/features/machines/machine-options";
 import { SheetButtons } from "@/features/setup/sheet-buttons";
 import { ShiftTimeFields } from "@/features/setup/shift-time-fields";
 import { addExtraShift } from "@/store/extra-shift-commands";
@@ -17,8 +18,6 @@ import { SelectField } from "@/ui/select-field";
 import { Sheet } from "@/ui/sheet";
 import { TextField } from "@/ui/text-field";
 import { useSubmit } from "@/ui/use-submit";
-
-import { ALL_MACHINES, listMachineOptions, toMachineId } from "./machine-options";
 
 interface ExtraShiftSheetProps {
   readonly initialShift: ExtraShift;

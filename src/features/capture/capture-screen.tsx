@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { FailureState } from "@/features/failures/failure-state";
 import { type IntervalReference, readCaptureSource } from "@/store/capture-reads";
 import { useMachine, useNowMs } from "@/store/store-hooks";
+import { useLatestValue } from "@/store/use-latest-value";
 import { useQuery } from "@/store/use-query";
 import { Screen } from "@/ui/screen";
 
 import { CaptureForm } from "./capture-form";
 import { CaptureSkeleton } from "./capture-skeleton";
-import { useLatestValue } from "./use-latest-value";
 
 interface CaptureScreenProps {
   readonly reference: IntervalReference;

@@ -4,13 +4,13 @@ import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Machine } from "@/domain/machine";
-import { useLatestValue } from "@/features/capture/use-latest-value";
 import { FailureState } from "@/features/failures/failure-state";
 import { NotFoundScreen } from "@/features/failures/not-found-screen";
 import { useFormat } from "@/i18n/use-format";
 import { readDashboard } from "@/store/dashboard-reads";
 import type { ShiftReference } from "@/store/shift-search";
 import { useMachine, useMachineState, useNowMs } from "@/store/store-hooks";
+import { useLatestValue } from "@/store/use-latest-value";
 import { useQuery } from "@/store/use-query";
 import { useLayout } from "@/theme/use-layout";
 import { useSafeAreaHeight } from "@/theme/use-safe-area-height";

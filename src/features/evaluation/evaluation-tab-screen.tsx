@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ALL_MACHINES, toMachineId } from "@/features/machines/machine-options";
 import { NoMachineState } from "@/features/machines/no-machine-state";
 import { PlantEvaluation } from "@/features/plant/plant-evaluation";
 import type { RawParams } from "@/features/shell/route-params";
@@ -12,7 +13,6 @@ import { SelectButton } from "@/ui/select-button";
 import { MachineEvaluation } from "./machine-evaluation";
 import { updateSelection } from "./update-selection";
 
-const ALL_MACHINES = "";
 /** The width that the title and the margins keep beside a long machine name. */
 const TITLE_WIDTH = 178;
 const MAX_SELECT_WIDTH = 280;
@@ -40,7 +40,11 @@ export function EvaluationTabScreen({ params }: { readonly params: RawParams }):
       options={[...plantOptions, ...machineOptions]}
       value={machine?.id ?? ALL_MACHINES}
       onChange={(id) =>
-        updateSelection({ machineId: id || undefined, shiftName: undefined, productId: undefined })
+        updateSelection({
+          machineId: toMachineId(id) ?? undefined,
+          shiftName: undefined,
+          productId: undefined,
+        })
       }
       style={{ maxWidth: Math.min(MAX_SELECT_WIDTH, width - TITLE_WIDTH) }}
     />

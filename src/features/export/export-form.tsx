@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DayRange } from "@/domain/day-index";
+import { ALL_MACHINES, toMachineId } from "@/features/machines/machine-options";
 import { useAppState } from "@/store/store-hooks";
 import { useLayout } from "@/theme/use-layout";
 import { Card } from "@/ui/card";
@@ -12,9 +13,6 @@ import { SelectField } from "@/ui/select-field";
 import { Column, Row } from "@/ui/stack";
 
 import { RANGE_PRESETS, type RangePreset } from "./export-range";
-
-// Machine ids never contain "*".
-const ALL_MACHINES = "*";
 
 export interface ExportSelection {
   readonly machineId: string | null;
@@ -57,9 +55,7 @@ export function ExportForm({
         options={machineOptions}
         value={selection.machineId ?? ALL_MACHINES}
         isDisabled={isDisabled}
-        onChange={(value) =>
-          onChange({ ...selection, machineId: value === ALL_MACHINES ? null : value })
-        }
+        onChange={(value) => onChange({ ...selection, machineId: toMachineId(value) })}
       />
       <Field label={t("common.period")}>
         <Row gap="sm" isWrapping>
