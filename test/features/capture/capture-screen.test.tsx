@@ -12,6 +12,7 @@ import {
   typeDigits,
 } from "../../support/capture-actions";
 import { advanceTime, flushUpdates, renderApp, setWindowSize } from "../../support/render-app";
+import { getStoredTexts } from "../../support/stored-data";
 import {
   captureInterval,
   getInterval,
@@ -251,6 +252,15 @@ test("a machine without an active reason leads to its setup", async () => {
   await pressButton("Open setup");
 
   expect(app.getPathname()).toBe("/machines/press-1/setup");
+});
+
+test("an unreadable product list leaves the form usable and names the cycle time", async () => {
+  const testStore = await startStore();
+  getStoredTexts(testStore.services).set("products:press-1", "{");
+
+  await renderCapture(testStore, FIRST_RANGE);
+
+  expect(screen.getByText(/This entry counts with 30 s per piece/)).toBeVisible();
 });
 
 test("a link with invalid parameters shows the not-found state", async () => {
