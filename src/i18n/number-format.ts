@@ -92,8 +92,9 @@ export function createNumberFormat(language: Language): NumberFormat {
   function formatTargetGap(ratioDifference: number): string {
     const difference = roundDecimal(ratioDifference * 100, 1);
     if (difference === 0) return t("common.onTarget");
-    const points = formatDigits(Math.abs(difference), 0, 1);
-    return t(difference > 0 ? "common.pointsAboveTarget" : "common.pointsBelowTarget", { points });
+    const count = Math.abs(difference);
+    const key = difference > 0 ? "common.pointsAboveTarget" : "common.pointsBelowTarget";
+    return t(key, { count, points: formatDigits(count, 0, 1) });
   }
 
   return {

@@ -41,6 +41,7 @@ test("formatSignedPoints converts a ratio difference to percentage points", () =
 test.each([
   [-0.044, "4.4 pts below target"],
   [0.1, "10 pts above target"],
+  [-0.01, "1 pt below target"],
   [-0.0001, "On target"],
 ])("formatTargetGap formats %p as %p", (ratioDifference, expected) => {
   expect(english.formatTargetGap(ratioDifference)).toBe(expected);

@@ -97,17 +97,18 @@ function TodayTiles({ machines }: { readonly machines: readonly Machine[] }): Re
     ...getLostTimeTile(sums.totals, display),
     onPress: () => openToday("pareto"),
   };
+  const coverageTile = getCoverageTile(sums, display);
   const omittedNames = machines
     .filter(({ id }) => machineStateById[id]?.currentRecord === undefined)
     .map(({ name }) => name);
 
   return (
     <FigureTiles
-      // One row on a phone keeps the machine cards in view.
+      // One row on a phone keeps the machine cards in view, so its OEE tile carries the coverage.
       tiles={
         isPhone
-          ? [oeeTile, actionsTile]
-          : [oeeTile, lostTimeTile, getCoverageTile(sums, display), actionsTile]
+          ? [{ ...oeeTile, caption: coverageTile.caption }, actionsTile]
+          : [oeeTile, lostTimeTile, coverageTile, actionsTile]
       }
       footer={
         omittedNames.length > 0 ? (

@@ -47,7 +47,7 @@ test("the machine list has no plant tiles with one machine", async () => {
 test("the OEE tile opens the plant's day with the same figure", async () => {
   await renderApp({ services: await createPlant() });
 
-  await pressButton("OEE today, 87.5%, +25.0 pts, Target 75%");
+  await pressButton("OEE today, 87.5%, +25.0 pts, 2 of 10 intervals");
 
   expect(
     await screen.findByLabelText("OEE, 87.5%, +25.0 pts, 62.5% the day before"),
