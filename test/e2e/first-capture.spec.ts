@@ -13,6 +13,8 @@ test("the OEE of a new machine's first capture is the same after a reload", asyn
   await page.getByRole("button", { name: "Save", exact: true }).click();
   const machineCard = page.getByRole("button", { name: /^Press 1, OEE today/ });
   await expect(machineCard).toContainText("75.0%");
+  // The browser's history follows a back navigation asynchronously.
+  await page.waitForURL(({ pathname }) => pathname === "/");
 
   await page.reload();
 
