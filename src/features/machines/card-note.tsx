@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { rankLosses } from "@/domain/pareto";
-import { addDays } from "@/domain/time";
 import type { Totals } from "@/domain/totals";
 import { useFormat } from "@/i18n/use-format";
 import type { MachineState } from "@/store/app-state";
-import { readDayOee } from "@/store/machine-list-reads";
+import { readPreviousDayOee } from "@/store/machine-list-reads";
 import { useAppState } from "@/store/store-hooks";
 import { useQuery } from "@/store/use-query";
 import { Text } from "@/ui/text";
@@ -17,7 +16,7 @@ interface CardNoteProps {
   readonly dayTotals: Totals;
 }
 
-/** The ongoing breakdown's reason, or today's top loss, or yesterday's OEE. */
+/** The ongoing breakdown's reason, or today's top loss, or the OEE of the last captured day. */
 export function CardNote({ machineId, machineState, dayTotals }: CardNoteProps): ReactElement {
   const { t } = useTranslation();
   const { ongoingBreakdown, currentRecord, productionDay } = machineState;
@@ -33,22 +32,24 @@ export function CardNote({ machineId, machineState, dayTotals }: CardNoteProps):
     return <NoteText text={t("machines.card.topLoss", { reasonName })} />;
   }
   if (dayTotals.capturedCount > 0) return <NoteText text={t("machines.card.noLosses")} />;
-  return <YesterdayNote machineId={machineId} productionDay={addDays(productionDay, -1)} />;
+  return <PreviousDayNote machineId={machineId} productionDay={productionDay} />;
 }
 
-interface YesterdayNoteProps {
+interface PreviousDayNoteProps {
   readonly machineId: string;
   readonly productionDay: string;
 }
 
 /** Has its own query, so that the list does not wait for a summary. */
-function YesterdayNote({ machineId, productionDay }: YesterdayNoteProps): ReactElement {
+function PreviousDayNote({ machineId, productionDay }: PreviousDayNoteProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormat();
-  const oee = useQuery(readDayOee, { machineId, productionDay });
-  if (oee.status !== "ready") return <NoteText text={undefined} />;
-  if (oee.value === null) return <NoteText text={t("machines.card.nothingCaptured")} />;
-  return <NoteText text={t("machines.card.yesterday", { oee: formatPercent(oee.value, 1) })} />;
+  const { formatPercent, formatRelativeDay } = useFormat();
+  const query = useQuery(readPreviousDayOee, { machineId, productionDay });
+  if (query.status !== "ready") return <NoteText text={undefined} />;
+  if (query.value === null) return <NoteText text={t("machines.card.nothingCaptured")} />;
+  const day = formatRelativeDay(query.value.day, productionDay);
+  const oee = formatPercent(query.value.oee, 1);
+  return <NoteText text={t("machines.card.previousDay", { day, oee })} />;
 }
 
 function NoteText({ text }: { readonly text: string | undefined }): ReactElement {
