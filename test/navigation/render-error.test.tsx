@@ -5,8 +5,10 @@ import { flushUpdates, renderApp } from "../support/render-app";
 import { addBreakdown, NEW_PHOTO } from "../support/test-breakdowns";
 import { startStoreWithMachine } from "../support/test-store";
 
-/** The breakdown detail calls `getUri` while it renders a photo. */
-async function openCrashingScreen(): Promise<jest.SpyInstance> {
+const DETAIL_URL = "/machines/press-1/breakdowns/breakdown-1";
+
+/** The breakdown log and detail call `getUri` while they render a photo. */
+async function openCrashingScreen(url = DETAIL_URL): Promise<jest.SpyInstance> {
   jest.spyOn(console, "error").mockImplementation();
   const testStore = await startStoreWithMachine();
   await addBreakdown(testStore, "2027-01-12 06:30", 20, {
@@ -17,7 +19,7 @@ async function openCrashingScreen(): Promise<jest.SpyInstance> {
   const getUri = jest.spyOn(services.documentFiles, "getUri").mockImplementation(() => {
     throw new Error("Injected render error");
   });
-  await renderApp({ services, url: "/machines/press-1/breakdowns/breakdown-1" });
+  await renderApp({ services, url });
   await flushUpdates();
   return getUri;
 }
@@ -38,13 +40,16 @@ test("Try again shows the screen once the error no longer occurs", async () => {
   expect(await screen.findByText("Belt torn")).toBeOnTheScreen();
 });
 
-test("a screen that fails on every render leads to the machine list", async () => {
-  await openCrashingScreen();
+test.each([DETAIL_URL, "/breakdowns"])(
+  "a lasting error on %s leads to the machine list",
+  async (url) => {
+    await openCrashingScreen(url);
 
-  await pressButton("Go to the machines");
+    await pressButton("Go to the machines");
 
-  expect(await screen.findByRole("button", { name: /^Press 1, OEE today/ })).toBeOnTheScreen();
-});
+    expect(await screen.findByRole("button", { name: /^Press 1, OEE today/ })).toBeOnTheScreen();
+  },
+);
 
 test("an error in the root layout shows the crash screen, from which the app starts again", async () => {
   jest.spyOn(console, "error").mockImplementation();

@@ -6,6 +6,12 @@ import { Button } from "@/ui/button";
 import { ErrorState } from "@/ui/error-state";
 import { Screen } from "@/ui/screen";
 
+function openMachineList(): void {
+  // Only a stack handles `dismissTo`, and the failed screen can be a tab.
+  if (router.canDismiss()) router.dismissTo("/");
+  else router.navigate("/");
+}
+
 /** Replaces one screen after a render error. The navigator and the other screens stay usable. */
 export function RouteErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
@@ -16,11 +22,7 @@ export function RouteErrorScreen({ error, retry }: ErrorBoundaryProps): ReactEle
         message={t("shell.crash.message", { detail: error.message })}
         onRetry={() => void retry()}
       >
-        <Button
-          variant="filled"
-          label={t("shell.notFound.action")}
-          onPress={() => router.dismissTo("/")}
-        />
+        <Button variant="filled" label={t("shell.notFound.action")} onPress={openMachineList} />
       </ErrorState>
     </Screen>
   );
