@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/theme/theme-provider";
-import { fontFamilies, opacities } from "@/theme/tokens";
+import { fontFamilies } from "@/theme/tokens";
 
 import { Button } from "./button";
 import { Field, getFieldBoxStyle, type FieldProps } from "./field";
@@ -116,7 +116,10 @@ function DialogSelectField<Value extends OptionValue>({
   return (
     <Field {...fieldProps}>
       <View>
-        <View aria-hidden style={[boxStyle, isDisabled && { opacity: opacities.disabled }]}>
+        <View
+          aria-hidden
+          style={[boxStyle, isDisabled && { backgroundColor: colors.surfaceMuted }]}
+        >
           <FieldValue
             text={selectedOption?.label}
             placeholder={placeholder}
