@@ -54,11 +54,11 @@ test.each([DETAIL_URL, "/breakdowns"])(
 test("an error in the root layout shows the crash screen, from which the app starts again", async () => {
   jest.spyOn(console, "error").mockImplementation();
   const { services } = await startStoreWithMachine();
-  const setKeepAwake = jest.spyOn(services.device, "setKeepAwake").mockImplementation(() => {
+  const setColorScheme = jest.spyOn(services.device, "setColorScheme").mockImplementation(() => {
     throw new Error("Injected effect error");
   });
   await renderApp({ services });
-  setKeepAwake.mockRestore();
+  setColorScheme.mockRestore();
 
   await pressButton("Try again");
 
