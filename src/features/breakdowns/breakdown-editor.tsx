@@ -43,6 +43,9 @@ export function BreakdownEditor(props: BreakdownEditorProps): ReactElement {
   const preview = useLatestValue(useQuery(readBreakdownPreview, getSpan(values), nowMs));
   const spanFailure = preview?.status === "refused" ? preview.failure : undefined;
   const limitFailure = preview?.status === "allocated" ? preview.limitFailure : null;
+  // React Compiler skips a component whose ternary test compares two optional chains.
+  const isSpanFailureInNotice = spanFailure?.code === saveFailure?.code;
+  const isLimitFailureInNotice = limitFailure?.code === saveFailure?.code;
 
   function describeRequiredField(field: string, requiredText: string): string | undefined {
     const failure = fieldFailures.find((candidate) => candidate.field === field);
@@ -56,7 +59,7 @@ export function BreakdownEditor(props: BreakdownEditorProps): ReactElement {
         values={values}
         onChange={changeValues}
         durationError={describeRequiredField("durationMin", t("breakdowns.form.durationRequired"))}
-        spanFailure={spanFailure?.code === saveFailure?.code ? undefined : spanFailure}
+        spanFailure={isSpanFailureInNotice ? undefined : spanFailure}
       />
       <ReasonCard
         reasons={reasons}
@@ -68,7 +71,7 @@ export function BreakdownEditor(props: BreakdownEditorProps): ReactElement {
       <PreviewCard
         machineId={machine.id}
         preview={preview}
-        limitFailure={limitFailure?.code === saveFailure?.code ? null : limitFailure}
+        limitFailure={isLimitFailureInNotice ? null : limitFailure}
       />
     </>
   );
