@@ -94,6 +94,16 @@ defineShot({
   url: DELETE_ALL_URL,
   steps: ({ page, t }) => pressButton(page, t("backup.deleteAll.title")),
 });
+defineShot({
+  name: "delete-all-error",
+  state: "other",
+  url: DELETE_ALL_URL,
+  scenario: "full-storage",
+  async steps({ page, t }) {
+    await pressButton(page, t("backup.deleteAll.title"));
+    await pressButton(page, t("backup.deleteAll.confirm"));
+  },
+});
 
 defineShot({ name: "start-failure", state: "full", scenario: "unreadable-machines" });
 defineShot({ name: "start-failure-newer", state: "other", scenario: "newer-version" });

@@ -11,6 +11,10 @@ async function startExport({ page, t }: ShotContext): Promise<void> {
   await page.getByRole("button", { name: t("export.start") }).click();
 }
 
+async function scrollToEnd({ page, t }: ShotContext): Promise<void> {
+  await page.getByText(t("settings.offline.description")).scrollIntoViewIfNeeded();
+}
+
 defineShot({ name: "settings", state: "full", url: "/settings" });
 defineShot({ name: "settings-empty", state: "other", url: "/settings", scenario: "empty" });
 defineShot({
@@ -18,8 +22,7 @@ defineShot({
   state: "other",
   url: "/settings",
   scenario: "pin",
-  steps: ({ page, t }) =>
-    page.getByText(t("settings.offline.description")).scrollIntoViewIfNeeded(),
+  steps: scrollToEnd,
 });
 defineShot({
   name: "settings-error",
@@ -122,19 +125,27 @@ defineShot({
 defineShot({
   name: "export-loading",
   state: "other",
-  url: EXPORT_ROUTE.url,
+  ...EXPORT_ROUTE,
   scenario: "slow-reads",
 });
 defineShot({
   name: "export-read-error",
   state: "other",
-  url: EXPORT_ROUTE.url,
+  ...EXPORT_ROUTE,
   scenario: "failed-reads",
+  steps: startExport,
 });
-defineShot({ name: "settings-loading", state: "other", url: "/settings", scenario: "slow-reads" });
+defineShot({
+  name: "settings-loading",
+  state: "other",
+  url: "/settings",
+  scenario: "slow-reads",
+  steps: scrollToEnd,
+});
 defineShot({
   name: "settings-read-error",
   state: "other",
   url: "/settings",
   scenario: "failed-reads",
+  steps: scrollToEnd,
 });

@@ -7,6 +7,7 @@ import { useQuery } from "@/store/use-query";
 import { Screen } from "@/ui/screen";
 import { navigateBack } from "@/ui/screen-header";
 import { SkeletonCard, SkeletonGroup } from "@/ui/skeleton";
+import { TwoPane } from "@/ui/two-pane";
 import { useDiscardGuard } from "@/ui/use-discard-guard";
 
 import { ActionEditor } from "./action-editor";
@@ -40,8 +41,7 @@ export function ActionDetailScreen({ id, machineId }: ActionReference): ReactEle
     <Screen title={t("actions.action")} leading="back">
       {query.status === "loading" && (
         <SkeletonGroup>
-          <SkeletonCard rowCount={3} />
-          <SkeletonCard rowCount={5} />
+          <TwoPane start={<SkeletonCard rowCount={3} />} end={<SkeletonCard rowCount={5} />} />
         </SkeletonGroup>
       )}
       {/* After a deletion the query fails with "notFound" while the screen closes. */}

@@ -80,13 +80,15 @@ export function RestoreScreen(): ReactElement {
           message={describeFailure(failure)}
         />
       )}
+      {hasData && failure === undefined && (
+        <Notice tone="warning" message={t("backup.restore.warning")} />
+      )}
       <OmissionNotices backup={backup} />
       <BackupContents
         backup={backup}
         trailing={<CardAction label={t("backup.restore.chooseAnother")} onPress={chooseFile} />}
       />
       <CurrentDataCard />
-      {hasData && <Notice tone="warning" message={t("backup.restore.warning")} />}
       <ProgressDialog title={t("backup.restore.progress")} progress={progress} />
     </Screen>
   );

@@ -112,7 +112,7 @@ export function EvaluationFrame({
           {periodControls}
           {isPhone && (
             <Row justify="space-between" style={styles.details}>
-              <Text variant="small" tone="secondary" style={styles.detailText}>
+              <Text variant="caption" tone="secondary" style={styles.detailText}>
                 {[selection.filter.shiftName, coverage].filter(Boolean).join(" · ")}
               </Text>
               <OeeInfoButton />

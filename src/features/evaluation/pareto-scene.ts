@@ -59,9 +59,14 @@ export function limitEntries(
   return [...entries.slice(0, maxCount - 1), otherEntry];
 }
 
+/** A single word cannot wrap, so it may use the gap between two names. */
+function getNameWidth(name: string, band: Band): number {
+  return name.includes(" ") ? band.width - spacing.xs : band.width;
+}
+
 function buildNames(columns: readonly Column[], plot: Box, { colors }: DisplayContext): Shape[] {
   return columns.flatMap(({ entry, band }) =>
-    wrapText(entry.name, band.width).flatMap((text, lineIndex) => {
+    wrapText(entry.name, getNameWidth(entry.name, band)).flatMap((text, lineIndex) => {
       const linePlot = { ...plot, height: plot.height + lineIndex * CHART_LINE_HEIGHT };
       return buildBandAxis(linePlot, [{ centerX: band.centerX, text }], colors);
     }),

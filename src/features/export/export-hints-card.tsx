@@ -12,7 +12,7 @@ export function ExportHintsCard(): ReactElement {
   const { t } = useTranslation();
   const { hasTwoPanes } = useLayout();
   return (
-    <Card style={hasTwoPanes && { flexGrow: 1 }}>
+    <Card title={t("export.hintsTitle")} style={hasTwoPanes && { flexGrow: 1 }}>
       {HINTS.map((hint) => (
         <Column key={hint}>
           <Text variant="small" weight="medium">

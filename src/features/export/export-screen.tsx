@@ -35,7 +35,7 @@ export function ExportScreen(): ReactElement {
       )}
       {hasMachines && earliestDay.status === "loading" && (
         <SkeletonGroup>
-          <SkeletonCard rowCount={4} />
+          <TwoPane start={<SkeletonCard rowCount={5} />} end={<SkeletonCard rowCount={5} />} />
         </SkeletonGroup>
       )}
       {hasMachines && earliestDay.status === "failed" && (

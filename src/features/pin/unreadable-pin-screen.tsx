@@ -18,7 +18,7 @@ export function UnreadablePinScreen(): ReactElement {
         title={t("pin.unreadable.title")}
         message={t("pin.unreadable.message")}
       />
-      <Card title={t("pin.forgotten.message")}>
+      <Card title={t("backup.recovery.title")} subtitle={t("pin.forgotten.message")}>
         <RecoverySteps />
         <Button
           variant="filled"

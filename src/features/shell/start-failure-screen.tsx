@@ -19,6 +19,7 @@ import { Card } from "@/ui/card";
 import { ErrorState } from "@/ui/error-state";
 import { ListRow } from "@/ui/list-row";
 import { Screen } from "@/ui/screen";
+import { Column } from "@/ui/stack";
 
 const OPTION_ICONS = {
   backup: Upload04Icon,
@@ -38,24 +39,28 @@ function StartFailureScreen({ failure }: { readonly failure: Failure }): ReactEl
   const context = useDescriptionContext();
   return (
     <Screen title={t("shell.appName")} isNarrow>
-      <ErrorState
-        title={t("shell.startFailed")}
-        message={describeStartFailure(failure, context)}
-        onRetry={() => void startStore(store)}
-      />
-      <Card title={t("backup.recovery.title")} isFlush>
-        {listRecoveryOptions(failure).map((option, index) => (
-          <ListRow
-            key={option}
-            icon={OPTION_ICONS[option]}
-            title={t(`backup.recovery.${option}`)}
-            subtitle={t(`backup.recovery.${option}Detail`)}
-            tone={option === "deleteAll" ? "danger" : undefined}
-            hasDivider={index > 0}
-            onPress={() => router.push(`/${RECOVERY_ROUTE_NAMES[option]}`)}
+      <Column justify="center" style={{ flexGrow: 1 }}>
+        <Column>
+          <ErrorState
+            title={t("shell.startFailed")}
+            message={describeStartFailure(failure, context)}
+            onRetry={() => void startStore(store)}
           />
-        ))}
-      </Card>
+        </Column>
+        <Card title={t("backup.recovery.title")} isFlush>
+          {listRecoveryOptions(failure).map((option, index) => (
+            <ListRow
+              key={option}
+              icon={OPTION_ICONS[option]}
+              title={t(`backup.recovery.${option}`)}
+              subtitle={t(`backup.recovery.${option}Detail`)}
+              tone={option === "deleteAll" ? "danger" : undefined}
+              hasDivider={index > 0}
+              onPress={() => router.push(`/${RECOVERY_ROUTE_NAMES[option]}`)}
+            />
+          ))}
+        </Card>
+      </Column>
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export const captureTexts: Translation<typeof english> = {
   },
   product: {
     none: "Ohne Produkt",
-    damaged: "Die Produktliste ist beschädigt. Dieser Eintrag zählt mit {{seconds}} s pro Stück.",
+    damaged: "Die Produktliste ist beschädigt. Dieser Eintrag zählt mit {{seconds}} s pro Teil.",
     option: "{{name}} · {{seconds}} s",
   },
   losses: {

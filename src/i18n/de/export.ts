@@ -9,9 +9,9 @@ export const exportTexts: Translation<typeof english> = {
   presets: {
     today: "Heute",
     thisWeek: "Diese Woche",
-    lastWeek: "Letzte Woche",
+    lastWeek: "Vorwoche",
     thisMonth: "Dieser Monat",
-    lastMonth: "Letzter Monat",
+    lastMonth: "Vormonat",
     thisYear: "Dieses Jahr",
     everything: "Alles",
   },
@@ -19,6 +19,7 @@ export const exportTexts: Translation<typeof english> = {
   changeSelection: "Auswahl ändern",
   running: "Dateien werden erstellt",
   files: "Dateien",
+  hintsTitle: "Hinweise",
   hints: {
     format: {
       title: "Semikolon und Dezimalkomma",
@@ -34,7 +35,7 @@ export const exportTexts: Translation<typeof english> = {
       message: "Eine Schicht zählt zu dem Tag, an dem sie beginnt.",
     },
   },
-  ready: "Die Dateien sind fertig. Teilen Sie, was Sie brauchen.",
+  ready: "Die Dateien sind bereit zum Teilen.",
   nothingFound:
     "In diesem Zeitraum gibt es keine Daten. Wählen Sie einen anderen Zeitraum oder eine andere Maschine.",
   failed: "Es wurden keine Dateien erstellt",

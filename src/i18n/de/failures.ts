@@ -62,7 +62,7 @@ export const failuresTexts: Translation<typeof english> = {
   storageFull:
     "Der Gerätespeicher ist voll, es wurde nichts gespeichert. Geben Sie Speicher frei und versuchen Sie es erneut.",
   storageFailed:
-    "Der Gerätespeicher hat nicht geantwortet, es wurde nichts geändert. Bitte versuchen Sie es erneut. ({{detail}})",
+    "Der Gerätespeicher hat nicht geantwortet, es wurde nichts geändert. Bitte versuchen Sie es erneut.\nDetails: {{detail}}",
   valueTooLarge: "Es wurde nichts gespeichert, weil dieser Datensatz zu groß würde: {{value}}.",
   valueUnreadable:
     "Beschädigt und unverändert belassen: {{value}}. Stellen Sie unter Optionen eine Sicherung wieder her.",
@@ -90,7 +90,7 @@ export const failuresTexts: Translation<typeof english> = {
   backupTooLarge:
     "Eine Sicherung fasst höchstens 4 GB und 65.535 Dateien, Ihre Daten brauchen mehr.",
   backupShareFailed:
-    "Die Sicherung wurde erstellt, ließ sich aber nicht teilen. Bitte versuchen Sie es erneut. ({{detail}})",
+    "Die Sicherung wurde erstellt, ließ sich aber nicht teilen. Bitte versuchen Sie es erneut.\nDetails: {{detail}}",
   values: {
     schemaVersion: "die Datenversion",
     settings: "die Optionen",

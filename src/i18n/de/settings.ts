@@ -25,7 +25,7 @@ export const settingsTexts: Translation<typeof english> = {
     machineCount_other: "{{count}} archivierte Maschinen",
   },
   data: "Daten",
-  exportDescription: "Intervalle, Verluste, Störungen, Maßnahmen",
+  exportDescription: "Dateien für Excel und LibreOffice",
   restore: {
     title: "Sicherung wiederherstellen",
     description: "Ersetzt die Daten auf diesem Gerät",

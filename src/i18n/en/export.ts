@@ -16,6 +16,7 @@ export const exportTexts = {
   changeSelection: "Change selection",
   running: "Creating the files",
   files: "Files",
+  hintsTitle: "Good to know",
   hints: {
     format: {
       title: "Commas and a decimal point",
@@ -31,7 +32,7 @@ export const exportTexts = {
       message: "A shift counts towards the day on which it starts.",
     },
   },
-  ready: "The files are ready. Share the ones you need.",
+  ready: "The files are ready to share.",
   nothingFound: "There is no data in this period. Choose another period or machine.",
   failed: "No files were created",
   unreadable_one: "{{count}} damaged record is missing from the files",

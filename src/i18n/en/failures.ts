@@ -53,7 +53,7 @@ export const failuresTexts = {
   notFound: "This entry no longer exists.",
   storageFull: "The device is full, so nothing was saved. Free up some space and try again.",
   storageFailed:
-    "The device’s storage did not respond, and nothing was changed. Please try again. ({{detail}})",
+    "The device’s storage did not respond, and nothing was changed. Please try again.\nDetails: {{detail}}",
   valueTooLarge: "Nothing was saved, because this record would become too large: {{value}}.",
   valueUnreadable:
     "Damaged and left untouched: {{value}}. Restore a backup in Settings to repair it.",
@@ -77,7 +77,7 @@ export const failuresTexts = {
     "“{{path}}” unpacks to more than it states or to more than 50 MB, so the file was refused.",
   backupTooLarge: "One backup holds at most 4 GB and 65,535 files, and your data needs more.",
   backupShareFailed:
-    "The backup was created, but could not be shared. Please try again. ({{detail}})",
+    "The backup was created, but could not be shared. Please try again.\nDetails: {{detail}}",
   values: {
     schemaVersion: "the data version",
     settings: "the settings",

@@ -13,7 +13,7 @@ export const pinTexts = {
     message: "A backup needs no PIN and contains none.",
     backup: "Create a backup and save it outside this device.",
     reinstall: "Uninstall Taktlog and install it again.",
-    restore: "Restore the backup. The PIN is now off.",
+    restore: "Restore the backup. The PIN is off.",
   },
   unreadable: {
     title: "The stored PIN is damaged",
@@ -31,7 +31,7 @@ export const pinTexts = {
     repeatTitle: "Enter it again",
     repeatMessage: "Repeat the PIN to rule out a typo.",
     mismatch: "The two entries were different. Please start again.",
-    backupHint: "If you forget it: back up, reinstall, restore. No data is lost.",
+    backupHint: "A forgotten PIN costs no data: back up, reinstall and restore.",
     saved: "PIN saved",
   },
   manage: {

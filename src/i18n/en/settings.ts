@@ -22,7 +22,7 @@ export const settingsTexts = {
     machineCount_other: "{{count}} archived machines",
   },
   data: "Data",
-  exportDescription: "Intervals, losses, breakdowns and actions",
+  exportDescription: "Files for Excel and other tools",
   restore: { title: "Restore a backup", description: "Replaces the data on this device" },
   deleteAll: { title: "Delete all data", description: "Returns Taktlog to a fresh install" },
   storage: {
@@ -36,7 +36,7 @@ export const settingsTexts = {
   version: "Version {{version}}",
   offline: {
     title: "Works offline",
-    description: "Nothing leaves this device unless you share it",
+    description: "Only what you share leaves the device",
   },
   oeeGuide: {
     title: "What is OEE?",
