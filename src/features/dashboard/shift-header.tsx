@@ -1,7 +1,7 @@
 import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { getShiftName } from "@/domain/machine";
 import { toLocalDay } from "@/domain/time";
@@ -24,6 +24,7 @@ import { selectShift } from "./dashboard-navigation";
 
 /** A fixed width keeps "Next shift" under the finger while the labels change. */
 const TABLET_STEPPER_WIDTH = 400;
+const MIN_STACKED_LEGEND_WIDTH = 760;
 
 interface ShiftHeaderProps {
   readonly dashboard: Dashboard;
@@ -36,13 +37,15 @@ export function ShiftHeader({ dashboard, shift }: ShiftHeaderProps): ReactElemen
   const { colors } = useTheme();
   const { formatDay, formatDate, formatTimeRange } = useFormat();
   const { isPhone, hasTwoPanes, textWidth } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const today = toLocalDay(useNowMs());
   const shifts = useAppState((state) => state.shifts);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { productionDay } = shift;
   const isThisYear = productionDay.slice(0, 4) === today.slice(0, 4);
   const day = isThisYear ? formatDay(productionDay) : formatDate(productionDay);
-  const hasLegendRoom = hasTwoPanes ? textWidth >= MIN_FULL_HEADER_WIDTH : !isPhone;
+  const hasLegendRoom =
+    textWidth >= (hasTwoPanes ? MIN_FULL_HEADER_WIDTH : MIN_STACKED_LEGEND_WIDTH);
   const Stack = isPhone ? Column : Row;
   return (
     <Stack justify="space-between" style={!isPhone && styles.tabletHeader}>
@@ -57,7 +60,7 @@ export function ShiftHeader({ dashboard, shift }: ShiftHeaderProps): ReactElemen
         onPrevious={() => selectShift(previous)}
         onNext={() => selectShift(next)}
         onLabelPress={() => setIsPickerOpen(true)}
-        style={!isPhone && styles.tabletStepper}
+        style={!isPhone && { width: TABLET_STEPPER_WIDTH * fontScale, flexShrink: 1 }}
       />
       {!isCurrent && (
         <Button
@@ -65,7 +68,6 @@ export function ShiftHeader({ dashboard, shift }: ShiftHeaderProps): ReactElemen
           icon={Clock01Icon}
           label={t("dashboard.shift.current")}
           onPress={() => selectShift(undefined)}
-          style={styles.currentButton}
         />
       )}
       {isCurrent && hasLegendRoom && (
@@ -85,6 +87,4 @@ export function ShiftHeader({ dashboard, shift }: ShiftHeaderProps): ReactElemen
 
 const styles = StyleSheet.create({
   tabletHeader: { gap: spacing.sm, paddingRight: spacing.lg },
-  currentButton: { flexShrink: 1 },
-  tabletStepper: { width: TABLET_STEPPER_WIDTH },
 });
