@@ -8,8 +8,8 @@ import type { Option, OptionValue } from "./option";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-/** With less room, as on a phone at a large font size, labels would break inside a word. */
-const MIN_BODY_TEXT_WIDTH = 340;
+/** With less room, as on a small phone or at a large font size, the labels would wrap. */
+const MIN_BODY_TEXT_WIDTH = 380;
 
 interface SegmentedControlProps<Value extends OptionValue> {
   readonly label: string;

@@ -1,6 +1,6 @@
 export const setupTexts = {
   newTitle: "New machine",
-  newSubtitle: "A name and a cycle time are enough to start",
+  newSubtitle: "A name and a cycle time are enough",
   editTitle: "Machine setup",
   copy: "Copy from a machine",
   copied: "Copied from {{name}}",
