@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
     minHeight: touchTargets.regular,
-    maxWidth: "65%",
+    maxWidth: "72%",
     paddingHorizontal: spacing.lg,
     marginRight: -spacing.lg,
   },
