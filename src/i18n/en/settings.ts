@@ -9,7 +9,7 @@ export const settingsTexts = {
   },
   plant: "Plant",
   pin: {
-    description: "Protects the setup from changes",
+    description: "Protects the setup",
     set: "On",
     unset: "Off",
     unreadable: "Damaged",
