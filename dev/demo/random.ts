@@ -1,8 +1,8 @@
 export interface Random {
   /** From 0 up to, but not including, 1. */
-  nextRatio(): number;
+  drawRatio(): number;
   /** From `min` to `max`, both included. */
-  nextInteger(min: number, max: number): number;
+  drawInteger(min: number, max: number): number;
   pickItem<Item>(items: readonly Item[]): Item | undefined;
 }
 
@@ -16,14 +16,14 @@ export function createRandom(seedText: string): Random {
     state = ((state + character.charCodeAt(0)) * MULTIPLIER) % MODULUS;
   }
 
-  function nextRatio(): number {
+  function drawRatio(): number {
     state = (state * MULTIPLIER) % MODULUS;
     return state / MODULUS;
   }
 
   return {
-    nextRatio,
-    nextInteger: (min, max) => min + Math.floor(nextRatio() * (max - min + 1)),
-    pickItem: (items) => items[Math.floor(nextRatio() * items.length)],
+    drawRatio,
+    drawInteger: (min, max) => min + Math.floor(drawRatio() * (max - min + 1)),
+    pickItem: (items) => items[Math.floor(drawRatio() * items.length)],
   };
 }

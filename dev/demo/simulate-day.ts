@@ -43,11 +43,11 @@ function simulateBreakdowns(
   const breakdowns: Breakdown[] = [];
   let earliestStartMs = 0;
   for (const interval of record.intervals) {
-    if (random.nextRatio() >= (profile.breakdownProbability * interval.plannedMin) / 60) continue;
+    if (random.drawRatio() >= (profile.breakdownProbability * interval.plannedMin) / 60) continue;
     const pattern = random.pickItem(patterns);
     const reason = reasons.find(({ id }) => id === pattern?.reasonId);
-    const startMs = toEpochMs(interval.start) + random.nextInteger(0, 14) * MINUTE_MS;
-    const durationMin = random.nextInteger(12, 55);
+    const startMs = toEpochMs(interval.start) + random.drawInteger(0, 14) * MINUTE_MS;
+    const durationMin = random.drawInteger(12, 55);
     const endMs = startMs + durationMin * MINUTE_MS;
     const isPossible =
       interval.status === "due" && startMs >= earliestStartMs && endMs <= latestEndMs;
@@ -82,8 +82,8 @@ function simulateStepperMinutes(
   let remainingMin = freeMin;
   for (const { reasonId, probability, maxMinutes } of profile.lossPatterns) {
     const factor = (getLossFactor(profile, reasonId, startMs) * interval.plannedMin) / 60;
-    if (random.nextRatio() >= probability * factor) continue;
-    const minutes = Math.min(remainingMin, random.nextInteger(1, maxMinutes));
+    if (random.drawRatio() >= probability * factor) continue;
+    const minutes = Math.min(remainingMin, random.drawInteger(1, maxMinutes));
     minutesByReasonId[reasonId] = minutes;
     remainingMin -= minutes;
   }
@@ -104,13 +104,13 @@ function simulateEntry(
   const scrapMin = sumLossMin(capture.losses, "quality");
   const producingMin = interval.plannedMin - sumLossMin(capture.losses) + scrapMin;
   const pcsPerMin = 60 / (capture.interval.idealCycleSec ?? context.machine.idealCycleSec);
-  const speed = Math.min(1, speedRatio + (random.nextRatio() - 0.5) * 0.1);
+  const speed = Math.min(1, speedRatio + (random.drawRatio() - 0.5) * 0.1);
   const pieceCount = Math.min(MAX_PIECE_COUNT, Math.floor(producingMin * pcsPerMin * speed));
   const scrapPcs = Math.min(
     pieceCount,
-    Math.round(scrapMin * pcsPerMin + pieceCount * random.nextRatio() * 0.04),
+    Math.round(scrapMin * pcsPerMin + pieceCount * random.drawRatio() * 0.04),
   );
-  const note = random.nextRatio() < NOTE_PROBABILITY ? (random.pickItem(NOTES) ?? "") : "";
+  const note = random.drawRatio() < NOTE_PROBABILITY ? (random.pickItem(NOTES) ?? "") : "";
   return { ...zeroEntry, stepperMinByReasonId, goodPcs: pieceCount - scrapPcs, scrapPcs, note };
 }
 
@@ -119,7 +119,7 @@ export function simulateDay(context: SimulationContext, plannedRecord: DayRecord
   const { profile, products, nowMs } = context;
   const random = createRandom(`${plannedRecord.machineId}/${plannedRecord.productionDay}`);
   const breakdowns = simulateBreakdowns(context, plannedRecord, random);
-  const speedRatio = profile.speedRatio + (random.nextRatio() - 0.5) * 0.14;
+  const speedRatio = profile.speedRatio + (random.drawRatio() - 0.5) * 0.14;
   const { intervals } = plannedRecord;
   let record = resetIntervalLosses({ ...plannedRecord, breakdowns }, intervals, breakdowns, nowMs);
   let productId = random.pickItem(products)?.id;

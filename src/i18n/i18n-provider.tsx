@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 
 import { getI18n, type Language } from "./translator";
@@ -9,7 +9,7 @@ interface I18nProviderProps {
   readonly children: ReactNode;
 }
 
-export function I18nProvider({ language, children }: I18nProviderProps) {
+export function I18nProvider({ language, children }: I18nProviderProps): ReactElement {
   return (
     <LanguageContext value={language}>
       <I18nextProvider i18n={getI18n(language)}>{children}</I18nextProvider>

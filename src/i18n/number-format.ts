@@ -45,7 +45,10 @@ export function createNumberFormat(language: Language): NumberFormat {
   const percentSuffix = PERCENT_SUFFIXES[language];
   const formatters = new Map<string, Intl.NumberFormat>();
 
-  function getFormatter(minimumFractionDigits: number, maximumFractionDigits: number) {
+  function getFormatter(
+    minimumFractionDigits: number,
+    maximumFractionDigits: number,
+  ): Intl.NumberFormat {
     const key = `${minimumFractionDigits}-${maximumFractionDigits}`;
     const formatter =
       formatters.get(key) ??
@@ -54,7 +57,11 @@ export function createNumberFormat(language: Language): NumberFormat {
     return formatter;
   }
 
-  function formatDigits(value: number, minFractionDigits: number, maxFractionDigits: number) {
+  function formatDigits(
+    value: number,
+    minFractionDigits: number,
+    maxFractionDigits: number,
+  ): string {
     const rounded = roundDecimal(value, maxFractionDigits);
     const digits = getFormatter(minFractionDigits, maxFractionDigits).format(Math.abs(rounded));
     return rounded < 0 ? MINUS_SIGN + digits : digits;

@@ -31,13 +31,17 @@ export interface OpenedBackup extends InspectedBackup {
 export async function openBackup(file: PickedFile): Promise<Result<OpenedBackup>> {
   try {
     const reader = await file.openReader();
-    const close = async (): Promise<void> => {
+    const closeReader = async (): Promise<void> => {
       await Promise.allSettled([reader.close()]);
     };
     try {
-      return createSuccess({ ...(await inspectBackup(reader)), fileName: file.name, close });
+      return createSuccess({
+        ...(await inspectBackup(reader)),
+        fileName: file.name,
+        close: closeReader,
+      });
     } catch (error) {
-      await close();
+      await closeReader();
       throw error;
     }
   } catch (error) {

@@ -9,7 +9,7 @@ import { stageDays } from "@/storage/day-writes";
 import type { StoreContext } from "./app-store";
 import { planDays } from "./day-planning";
 import { readProductionDay } from "./machine-reads";
-import { removeStrayDays } from "./stray-days";
+import { removeMisdatedDays } from "./misdated-days";
 
 async function findFirstMissedDay(
   { repository }: StoreContext,
@@ -41,7 +41,7 @@ export async function syncSchedule(context: StoreContext, machine: Machine): Pro
   if (machine.archived) return;
   const { repository, nowMs } = context;
   const today = toLocalDay(nowMs);
-  await removeStrayDays(context, machine);
+  await removeMisdatedDays(context, machine);
   if (await hasStoredDay(context, machine.id, today)) return;
 
   const yesterday = addDays(today, -1);

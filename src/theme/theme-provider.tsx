@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode, use } from "react";
 import { useColorScheme } from "react-native";
 
 import { darkColors, lightColors, type Colors } from "./colors";
@@ -18,7 +18,7 @@ interface ThemeProviderProps {
   readonly children: ReactNode;
 }
 
-export function ThemeProvider({ preference, children }: ThemeProviderProps) {
+export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme();
   const scheme = preference === "system" ? systemScheme : preference;
   return <ThemeContext value={scheme === "dark" ? darkTheme : lightTheme}>{children}</ThemeContext>;

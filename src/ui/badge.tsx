@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { StatusTone } from "@/theme/colors";
@@ -11,7 +12,7 @@ export interface BadgeProps {
   readonly tone?: StatusTone;
 }
 
-export function Badge({ label, tone = "neutral" }: BadgeProps) {
+export function Badge({ label, tone = "neutral" }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colors[tone].background }]}>

@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { NO_VALUE } from "@/i18n/number-format";
 import type { TextTone } from "@/theme/colors";
 
@@ -14,7 +16,13 @@ interface BigFigureProps {
   readonly tone?: TextTone;
 }
 
-export function BigFigure({ label, value, unit = "", variant = "display", tone }: BigFigureProps) {
+export function BigFigure({
+  label,
+  value,
+  unit = "",
+  variant = "display",
+  tone,
+}: BigFigureProps): ReactElement {
   const hasValue = value !== NO_VALUE;
   const visibleUnit = hasValue ? unit : "";
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { getTextColor, type Colors, type TextTone } from "@/theme/colors";
@@ -57,7 +58,7 @@ export function Button({
   isExpanded = false,
   numberOfLines = 2,
   style,
-}: ButtonProps) {
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const tone = TEXT_TONES[variant];
   return (

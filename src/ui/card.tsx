@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useTheme } from "@/theme/theme-provider";
@@ -42,7 +42,7 @@ export function Card({
   children,
   onPress,
   label,
-}: CardProps) {
+}: CardProps): ReactElement {
   const { colors } = useTheme();
   const borderColor = isDanger ? colors.danger.fill : colors.border;
   const cardStyle = [styles.card, { backgroundColor: colors.surface, borderColor }, style];
@@ -90,7 +90,7 @@ export function CardAction({
   icon,
   trailingIcon,
   accessibilityLabel = label,
-}: CardActionProps) {
+}: CardActionProps): ReactElement {
   return (
     <Touchable label={accessibilityLabel} onPress={() => onPress()} style={styles.action}>
       {icon && <Icon icon={icon} size="small" />}

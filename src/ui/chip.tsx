@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { useTheme } from "@/theme/theme-provider";
@@ -29,7 +29,7 @@ export function Chip({
   icon,
   accessibilityLabel = label,
   isDisabled,
-}: ChipProps) {
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
   const surface = isSelected
     ? { backgroundColor: colors.border, borderColor: colors.primary }
@@ -54,7 +54,7 @@ export function Chip({
 }
 
 /** One row of chips directly on a screen. It scrolls sideways through the page margins. */
-export function ChipBar({ children }: { readonly children: ReactNode }) {
+export function ChipBar({ children }: { readonly children: ReactNode }): ReactElement {
   const { pageMargin } = useLayout();
   return (
     <ScrollView

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode, use, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, type ButtonVariant } from "./button";
@@ -28,19 +28,19 @@ interface PendingRequest extends ChoiceRequest<string> {
 
 const ChoiceContext = createContext<RequestChoice | null>(null);
 
-export function ChoiceProvider({ children }: { readonly children: ReactNode }) {
+export function ChoiceProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const [queue, setQueue] = useState<readonly PendingRequest[]>([]);
   const [currentRequest] = queue;
 
   const requestChoice: RequestChoice = (request) =>
     new Promise((resolvePromise) => {
-      const resolve = (value: string | null) => {
-        setQueue((requests) => requests.filter((pending) => pending.resolve !== resolve));
+      const resolveRequest = (value: string | null): void => {
+        setQueue((requests) => requests.filter((pending) => pending.resolve !== resolveRequest));
         const choice = request.choices.find((candidate) => candidate.value === value);
         resolvePromise(choice?.value ?? null);
       };
-      request.signal?.addEventListener("abort", () => resolve(null));
-      setQueue((requests) => [...requests, { ...request, resolve }]);
+      request.signal?.addEventListener("abort", () => resolveRequest(null));
+      setQueue((requests) => [...requests, { ...request, resolve: resolveRequest }]);
     });
 
   return (
@@ -58,7 +58,7 @@ interface ChoiceDialogProps {
   readonly onAnswer: (value: string | null) => void;
 }
 
-function ChoiceDialog({ request, onAnswer }: ChoiceDialogProps) {
+function ChoiceDialog({ request, onAnswer }: ChoiceDialogProps): ReactElement {
   const { t } = useTranslation();
   const { title, message, choices, cancelLabel } = request;
   const cancel = { value: null, label: cancelLabel ?? t("common.cancel"), variant: undefined };

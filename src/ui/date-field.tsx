@@ -1,5 +1,5 @@
 import Calendar03Icon from "@hugeicons/core-free-icons/Calendar03Icon";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { useFormat } from "@/i18n/use-format";
 
@@ -26,7 +26,7 @@ export function DateField({
   maxDay,
   displayText,
   ...fieldProps
-}: DateFieldProps) {
+}: DateFieldProps): ReactElement {
   const { formatDate } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const dateText = value === null ? undefined : formatDate(value);

@@ -1,5 +1,6 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
+import type { ReactElement } from "react";
 
 import { useServices } from "@/platform/services-context";
 
@@ -30,7 +31,7 @@ export function DayPicker({
   minDay,
   maxDay,
   onSelect,
-}: DayPickerProps) {
+}: DayPickerProps): ReactElement | null {
   const { DateTimePicker, clock } = useServices();
   if (!isOpen) return null;
 
@@ -38,7 +39,7 @@ export function DayPicker({
   const minimumDate = minDay === undefined ? undefined : parseISO(minDay);
   const maximumDate = maxDay === undefined ? undefined : parseISO(`${maxDay}T23:59:59`);
 
-  function handleConfirm(date: Date) {
+  function handleConfirm(date: Date): void {
     onClose();
     onSelect(lightFormat(date, "yyyy-MM-dd"));
   }

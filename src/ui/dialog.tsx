@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -26,7 +26,7 @@ interface DialogProps extends DialogPanelProps {
   readonly isOpen: boolean;
 }
 
-export function Dialog({ isOpen, ...panelProps }: DialogProps) {
+export function Dialog({ isOpen, ...panelProps }: DialogProps): ReactElement | null {
   if (!isOpen) return null;
   return (
     <Overlay onBack={panelProps.onClose}>
@@ -35,7 +35,13 @@ export function Dialog({ isOpen, ...panelProps }: DialogProps) {
   );
 }
 
-function DialogPanel({ onClose, title, message, actions, children }: DialogPanelProps) {
+function DialogPanel({
+  onClose,
+  title,
+  message,
+  actions,
+  children,
+}: DialogPanelProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + spacing.lg, marginBottom: insets.bottom + spacing.lg };

@@ -1,8 +1,9 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "@/theme/tokens";
 
-export function Dot({ color }: { readonly color: string }) {
+export function Dot({ color }: { readonly color: string }): ReactElement {
   return <View style={[styles.dot, { backgroundColor: color }]} />;
 }
 

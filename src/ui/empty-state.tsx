@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { StatusTone } from "@/theme/colors";
@@ -18,7 +18,13 @@ interface EmptyStateProps {
   readonly children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone = "neutral", children }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = "neutral",
+  children,
+}: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>

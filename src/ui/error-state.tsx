@@ -1,5 +1,5 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "./button";
@@ -13,7 +13,7 @@ interface ErrorStateProps {
   readonly children?: ReactNode;
 }
 
-export function ErrorState({ title, message, onRetry, children }: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry, children }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState

@@ -1,11 +1,11 @@
-import { useEffect } from "react";
+import { type ReactElement, useEffect } from "react";
 import type { ViewProps } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { durationsMs } from "@/theme/tokens";
 
 /** Fades in when it mounts. Reanimated skips the animation under reduced motion. */
-export function FadeIn({ style, ...viewProps }: ViewProps) {
+export function FadeIn({ style, ...viewProps }: ViewProps): ReactElement {
   // Starting above 0 keeps the content visible to screen readers and tests from the first frame.
   const opacity = useSharedValue(0.1);
   useEffect(() => {

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTheme } from "@/theme/theme-provider";
@@ -16,7 +17,7 @@ interface FieldValueProps {
   readonly icon: IconSource;
 }
 
-export function FieldValue({ text, placeholder, dotColor, icon }: FieldValueProps) {
+export function FieldValue({ text, placeholder, dotColor, icon }: FieldValueProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -47,7 +48,7 @@ export function FieldButton({
   onPress,
   isDisabled,
   ...fieldProps
-}: FieldButtonProps) {
+}: FieldButtonProps): ReactElement {
   const { colors } = useTheme();
   const { label, error } = fieldProps;
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
 import type { Colors } from "@/theme/colors";
@@ -31,7 +31,7 @@ export function Field({
   counter,
   style,
   children,
-}: FieldLayoutProps) {
+}: FieldLayoutProps): ReactElement {
   const hasFooter = error !== undefined || hint !== undefined || counter !== undefined;
   return (
     <Column gap="xs" style={style}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { TextTone } from "@/theme/colors";
@@ -31,7 +31,7 @@ interface FigureTilesProps {
   readonly footer?: ReactNode;
 }
 
-export function FigureTiles({ tiles, columnCount, footer }: FigureTilesProps) {
+export function FigureTiles({ tiles, columnCount, footer }: FigureTilesProps): ReactElement {
   const { colors } = useTheme();
   const { isPhone, hasTwoPanes } = useLayout();
   const tabletColumnCount = hasTwoPanes || tiles.length <= 4 ? tiles.length : 3;
@@ -70,7 +70,13 @@ function useBadgePosition(): "label" | "value" | "bottom" {
   return hasTwoPanes ? "value" : "bottom";
 }
 
-function Tile({ tile, hasDivider }: { readonly tile: FigureTile; readonly hasDivider: boolean }) {
+function Tile({
+  tile,
+  hasDivider,
+}: {
+  readonly tile: FigureTile;
+  readonly hasDivider: boolean;
+}): ReactElement {
   const { colors } = useTheme();
   const badgePosition = useBadgePosition();
   const { label, value, tone, caption, badge, onPress } = tile;

@@ -1,4 +1,4 @@
-import { useId } from "react";
+import { type ReactElement, useId } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
 
@@ -13,7 +13,7 @@ interface HatchProps {
 }
 
 /** A diagonally striped area, which marks missing data without relying on color. */
-export function Hatch({ tone = "warning", style }: HatchProps) {
+export function Hatch({ tone = "warning", style }: HatchProps): ReactElement {
   const { colors } = useTheme();
   const patternId = useId();
   return (

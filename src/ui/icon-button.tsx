@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import type { TextTone } from "@/theme/colors";
@@ -26,7 +27,7 @@ export function IconButton({
   size = "regular",
   tone,
   isDisabled,
-}: IconButtonProps) {
+}: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const sideLength = touchTargets[size];
   return (

@@ -1,4 +1,5 @@
 import { HugeiconsIcon, type IconSvgElement } from "@hugeicons/react-native";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { getTextColor, type TextTone } from "@/theme/colors";
@@ -13,7 +14,7 @@ interface IconProps {
   readonly tone?: TextTone;
 }
 
-export function Icon({ icon, size = "regular", tone = "primary" }: IconProps) {
+export function Icon({ icon, size = "regular", tone = "primary" }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

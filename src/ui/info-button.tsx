@@ -1,5 +1,5 @@
 import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "./button";
@@ -14,10 +14,10 @@ interface InfoButtonProps {
   readonly terms?: readonly { readonly name: string; readonly explanation: string }[];
 }
 
-export function InfoButton({ title, message, terms = [] }: InfoButtonProps) {
+export function InfoButton({ title, message, terms = [] }: InfoButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const closeDialog = () => setIsOpen(false);
+  const closeDialog = (): void => setIsOpen(false);
   return (
     <>
       <IconButton

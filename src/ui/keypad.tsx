@@ -1,5 +1,5 @@
 import Eraser01Icon from "@hugeicons/core-free-icons/Eraser01Icon";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
@@ -39,11 +39,11 @@ export function Keypad({
   isDisabled,
   isCompact = false,
   style,
-}: KeypadProps) {
+}: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const rowStyle = [styles.row, { minHeight: touchTargets[isCompact ? "regular" : "large"] }];
 
-  function renderDigitKey(digit: string) {
+  function renderDigitKey(digit: string): ReactElement {
     return (
       <Key key={digit} label={digit} isDisabled={isDisabled} onPress={() => onDigit(digit)}>
         <Text variant="title">{digit}</Text>
@@ -90,11 +90,11 @@ interface KeyProps {
   readonly children: ReactNode;
 }
 
-function Key({ onPress, ...touchableProps }: KeyProps) {
+function Key({ onPress, ...touchableProps }: KeyProps): ReactElement {
   const { colors } = useTheme();
   const playHaptic = useHaptic();
 
-  function handlePress() {
+  function handlePress(): void {
     playHaptic("tap");
     onPress();
   }

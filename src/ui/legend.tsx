@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme/tokens";
@@ -10,7 +11,7 @@ interface LegendProps {
   readonly items: readonly { readonly label: string; readonly color: string }[];
 }
 
-export function Legend({ items }: LegendProps) {
+export function Legend({ items }: LegendProps): ReactElement {
   return (
     <View style={styles.legend}>
       {items.map(({ label, color }) => (

@@ -1,5 +1,5 @@
 import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { TextTone } from "@/theme/colors";
@@ -45,7 +45,7 @@ export function ListRow({
   hasDivider = false,
   isSelected = false,
   isDisabled,
-}: ListRowProps) {
+}: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const rowStyle = [
     styles.row,

@@ -1,9 +1,10 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { G, Path, Rect } from "react-native-svg";
 
 import { useTheme } from "@/theme/theme-provider";
 
-export function Logo({ size = 40 }: { readonly size?: number }) {
+export function Logo({ size = 40 }: { readonly size?: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label="Taktlog">

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/theme/theme-provider";
@@ -26,7 +27,7 @@ export function Meter({
   color,
   height = spacing.sm,
   hasTrack = true,
-}: MeterProps) {
+}: MeterProps): ReactElement {
   const { colors } = useTheme();
   const percent = convertToPercent(ratio);
   const accessibilityProps = label !== undefined && {

@@ -1,7 +1,7 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
 import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { StatusTone } from "@/theme/colors";
@@ -43,7 +43,7 @@ export function Notice({
   action,
   trailing,
   isFlush = false,
-}: NoticeProps) {
+}: NoticeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View

@@ -1,10 +1,11 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InfoButton } from "./info-button";
 
 const FACTORS = ["availability", "performance", "quality"] as const;
 
-export function OeeInfoButton() {
+export function OeeInfoButton(): ReactElement {
   const { t } = useTranslation();
   const terms = FACTORS.map((factor) => ({
     name: t(`common.${factor}`),

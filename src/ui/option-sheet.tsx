@@ -1,5 +1,5 @@
 import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -37,19 +37,19 @@ export function OptionSheet<Value extends OptionValue>({
   value,
   onSelect,
   isSearchable,
-}: OptionSheetProps<Value>) {
+}: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const hasSearch = isSearchable ?? options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const normalizedQuery = query.trim().toLowerCase();
   const matches = options.filter((option) => option.label.toLowerCase().includes(normalizedQuery));
 
-  function closeSheet() {
+  function closeSheet(): void {
     setQuery("");
     onClose();
   }
 
-  function selectOption(option: Option<Value>) {
+  function selectOption(option: Option<Value>): void {
     closeSheet();
     onSelect(option.value);
   }
@@ -96,7 +96,7 @@ interface OptionRowProps {
   readonly onPress: () => void;
 }
 
-function OptionRow({ option, isSelected, hasDivider, onPress }: OptionRowProps) {
+function OptionRow({ option, isSelected, hasDivider, onPress }: OptionRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable

@@ -1,14 +1,15 @@
 import {
   createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
   use,
   useEffect,
   useEffectEvent,
   useId,
   useLayoutEffect,
   useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
 } from "react";
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 
@@ -19,7 +20,7 @@ const LayersContext = createContext<Layers>(new Map());
 const SetLayersContext = createContext<Dispatch<SetStateAction<Layers>> | null>(null);
 
 /** Separate from OverlayHost, so that a provider between the two both opens and serves overlays. */
-export function OverlayProvider({ children }: { readonly children: ReactNode }) {
+export function OverlayProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const [layers, setLayers] = useState<Layers>(new Map());
   return (
     <SetLayersContext value={setLayers}>
@@ -32,7 +33,7 @@ export function OverlayProvider({ children }: { readonly children: ReactNode }) 
  * Draws overlays above `children`. React Native's Modal is not used because iOS cannot present
  * two sibling modals, such as a confirmation over a sheet.
  */
-export function OverlayHost({ children }: { readonly children: ReactNode }) {
+export function OverlayHost({ children }: { readonly children: ReactNode }): ReactElement {
   const layers = use(LayersContext);
   return (
     <>
@@ -61,7 +62,7 @@ interface OverlayProps {
 }
 
 /** Covers the whole app while it is mounted. */
-export function Overlay({ onBack, children }: OverlayProps) {
+export function Overlay({ onBack, children }: OverlayProps): ReactElement | null {
   const setLayers = use(SetLayersContext);
   if (setLayers === null) throw new Error("Overlay requires an OverlayProvider ancestor");
   const id = useId();

@@ -1,5 +1,6 @@
 import ArrowLeft01Icon from "@hugeicons/core-free-icons/ArrowLeft01Icon";
 import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
+import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useTheme } from "@/theme/theme-provider";
@@ -37,7 +38,7 @@ export function PeriodStepper({
   isNextDisabled,
   variant = "outline",
   style,
-}: PeriodStepperProps) {
+}: PeriodStepperProps): ReactElement {
   const { colors } = useTheme();
   const texts = (
     <Row justify="center" align="baseline" isWrapping style={styles.texts}>

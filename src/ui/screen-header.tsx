@@ -1,7 +1,7 @@
 import ArrowLeft01Icon from "@hugeicons/core-free-icons/ArrowLeft01Icon";
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -36,7 +36,7 @@ export function ScreenHeader({
   leading,
   onLeadingPress = navigateBack,
   trailing,
-}: ScreenHeaderProps) {
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { pageMargin, isPhone, isLowTablet } = useLayout();
   const isCompact = isPhone || isLowTablet;

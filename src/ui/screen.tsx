@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -35,7 +35,7 @@ export function Screen({
   trailing,
   children,
   ...headerProps
-}: ScreenProps) {
+}: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const { isPhone, pageMargin } = useLayout();
   const insets = useSafeAreaInsets();

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
@@ -15,7 +15,11 @@ interface ScrollPaneProps {
 }
 
 /** A vertical scroll area that keeps the focused field above the keyboard. */
-export function ScrollPane({ isFlush = false, contentStyle, children }: ScrollPaneProps) {
+export function ScrollPane({
+  isFlush = false,
+  contentStyle,
+  children,
+}: ScrollPaneProps): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}

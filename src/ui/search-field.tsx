@@ -1,6 +1,6 @@
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
@@ -20,7 +20,7 @@ interface SearchFieldProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ label, value, onChangeText, style }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, style }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/theme/theme-provider";
@@ -12,7 +13,11 @@ interface SectionHeaderProps {
   readonly hasDivider?: boolean;
 }
 
-export function SectionHeader({ title, subtitle, hasDivider = false }: SectionHeaderProps) {
+export function SectionHeader({
+  title,
+  subtitle,
+  hasDivider = false,
+}: SectionHeaderProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useTheme } from "@/theme/theme-provider";
@@ -28,7 +29,7 @@ export function SegmentedControl<Value extends OptionValue>({
   onChange,
   isContentSized = false,
   style,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactElement {
   const { colors, scheme } = useTheme();
   const { isPhone, textWidth } = useLayout();
   const selectedSurface = {

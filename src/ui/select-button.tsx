@@ -1,5 +1,5 @@
 import ArrowDown01Icon from "@hugeicons/core-free-icons/ArrowDown01Icon";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
 import { Button } from "./button";
@@ -24,7 +24,7 @@ export function SelectButton<Value extends OptionValue>({
   onChange,
   variant = "header",
   style,
-}: SelectButtonProps<Value>) {
+}: SelectButtonProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   const buttonProps = {

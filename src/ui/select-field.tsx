@@ -1,6 +1,6 @@
 import ArrowDown01Icon from "@hugeicons/core-free-icons/ArrowDown01Icon";
 import { Picker } from "@react-native-picker/picker";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
@@ -21,7 +21,9 @@ interface SelectFieldProps<Value extends OptionValue> extends FieldProps {
   readonly isDisabled?: boolean;
 }
 
-export function SelectField<Value extends OptionValue>(props: SelectFieldProps<Value>) {
+export function SelectField<Value extends OptionValue>(
+  props: SelectFieldProps<Value>,
+): ReactElement {
   return Platform.OS === "ios" ? <WheelSelectField {...props} /> : <DialogSelectField {...props} />;
 }
 
@@ -33,7 +35,7 @@ function findOption<Value extends OptionValue>(
   return options.find((option) => String(option.value) === String(value));
 }
 
-function renderPickerItem(option: Option<OptionValue>) {
+function renderPickerItem(option: Option<OptionValue>): ReactElement {
   return <Picker.Item key={option.value} value={String(option.value)} label={option.label} />;
 }
 
@@ -43,13 +45,13 @@ function WheelSelectField<Value extends OptionValue>({
   value,
   onChange,
   ...fieldProps
-}: SelectFieldProps<Value>) {
+}: SelectFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [wheelOption, setWheelOption] = useState<Option<Value>>();
   const selectedOption = findOption(options, value);
 
-  function applyWheelOption() {
+  function applyWheelOption(): void {
     if (wheelOption !== undefined) onChange(wheelOption.value);
     setWheelOption(undefined);
   }
@@ -98,7 +100,7 @@ function DialogSelectField<Value extends OptionValue>({
   placeholder,
   isDisabled = false,
   ...fieldProps
-}: SelectFieldProps<Value>) {
+}: SelectFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -108,7 +110,7 @@ function DialogSelectField<Value extends OptionValue>({
     isFocused,
   });
 
-  function handleValueChange(pickedValue: OptionValue) {
+  function handleValueChange(pickedValue: OptionValue): void {
     const option = findOption(options, pickedValue);
     if (option !== undefined) onChange(option.value);
   }

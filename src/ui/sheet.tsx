@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
-import { useRef, useState, type ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -44,15 +44,15 @@ interface SheetProps extends SheetPanelProps {
   readonly isOpen: boolean;
 }
 
-export function Sheet({ isOpen, onClose, ...panelProps }: SheetProps) {
+export function Sheet({ isOpen, onClose, ...panelProps }: SheetProps): ReactElement | null {
   const confirmDiscard = useConfirmDiscard();
   if (!isOpen) return null;
 
-  async function closeAfterConfirmation() {
+  async function closeAfterConfirmation(): Promise<void> {
     if (await confirmDiscard()) onClose();
   }
 
-  function requestClose() {
+  function requestClose(): void {
     if (panelProps.isDirty) void closeAfterConfirmation();
     else onClose();
   }
@@ -74,7 +74,7 @@ function SheetPanel({
   isFullHeight = false,
   isDirty = false,
   children,
-}: SheetPanelProps) {
+}: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -83,7 +83,7 @@ function SheetPanel({
   const [containerHeight, setContainerHeight] = useState(layout.height);
   const maxHeight = containerHeight - insets.top - HANDLE_HEIGHT - spacing.lg;
 
-  function handleSwipedClosed() {
+  function handleSwipedClosed(): void {
     onClose();
     // If the owner keeps `isOpen`, the backdrop must not stay without its sheet.
     requestAnimationFrame(() => sheetRef.current?.expand());
@@ -160,7 +160,7 @@ function SheetPanel({
   );
 }
 
-function SheetHandle() {
+function SheetHandle(): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.handle}>

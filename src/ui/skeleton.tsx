@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type DimensionValue, type StyleProp, type ViewStyle } from "react-native";
 
@@ -15,7 +15,7 @@ interface SkeletonProps {
   readonly height?: number;
 }
 
-export function Skeleton({ width = "100%", height = spacing.lg }: SkeletonProps) {
+export function Skeleton({ width = "100%", height = spacing.lg }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={{ width, height, borderRadius: radii.bar, backgroundColor: colors.border }} />
@@ -28,7 +28,7 @@ interface SkeletonGroupProps {
 }
 
 /** Presents its skeletons to screen readers as one loading indicator. */
-export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
+export function SkeletonGroup({ style, children }: SkeletonGroupProps): ReactElement {
   const { t } = useTranslation();
   return (
     <FadeIn
@@ -43,7 +43,7 @@ export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
   );
 }
 
-export function SkeletonCard({ rowCount = 3 }: { readonly rowCount?: number }) {
+export function SkeletonCard({ rowCount = 3 }: { readonly rowCount?: number }): ReactElement {
   return (
     <Card>
       {Array.from({ length: rowCount }, (_, index) => (
@@ -57,7 +57,7 @@ export function SkeletonCard({ rowCount = 3 }: { readonly rowCount?: number }) {
 }
 
 /** A list, with the cards of the selected item beside it where the window has two panes. */
-export function ListDetailSkeleton() {
+export function ListDetailSkeleton(): ReactElement {
   const { hasTwoPanes } = useLayout();
   return (
     <SkeletonGroup>

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/theme/theme-provider";
@@ -10,7 +11,7 @@ interface SplitBarProps {
   readonly height?: number;
 }
 
-export function SplitBar({ segments, label, height = spacing.md }: SplitBarProps) {
+export function SplitBar({ segments, label, height = spacing.md }: SplitBarProps): ReactElement {
   const { colors } = useTheme();
   const total = segments.reduce((sum, segment) => sum + Math.max(0, segment.value), 0);
   // Drops segments that are only floating point residue.

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View, type FlexStyle, type ViewProps, type ViewStyle } from "react-native";
 
 import { spacing, type Spacing } from "@/theme/tokens";
@@ -20,7 +21,7 @@ export function Column({
   isWrapping = false,
   style,
   ...viewProps
-}: StackProps) {
+}: StackProps): ReactElement {
   const layoutStyle: ViewStyle = {
     gap: gap && spacing[gap],
     padding: padding && spacing[padding],
@@ -32,6 +33,6 @@ export function Column({
   return <View {...viewProps} style={[layoutStyle, style]} />;
 }
 
-export function Row({ align = "center", style, ...stackProps }: StackProps) {
+export function Row({ align = "center", style, ...stackProps }: StackProps): ReactElement {
   return <Column {...stackProps} align={align} style={[{ flexDirection: "row" }, style]} />;
 }

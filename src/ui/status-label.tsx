@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import type { StatusTone } from "@/theme/colors";
@@ -24,7 +25,7 @@ export function StatusLabel({
   color,
   icon,
   numberOfLines,
-}: StatusLabelProps) {
+}: StatusLabelProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Row gap="sm" style={styles.shrinking}>

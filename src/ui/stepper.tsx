@@ -1,6 +1,6 @@
 import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
 import MinusSignIcon from "@hugeicons/core-free-icons/MinusSignIcon";
-import { useEffect, useEffectEvent, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -45,7 +45,7 @@ export function Stepper({
   onValuePress,
   isValueActive = false,
   isDisabled = false,
-}: StepperProps) {
+}: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatNumber } = useFormat();
@@ -92,19 +92,19 @@ interface StepButtonProps {
   readonly onStep: () => void;
 }
 
-function StepButton({ icon, label, isDisabled, onStep }: StepButtonProps) {
+function StepButton({ icon, label, isDisabled, onStep }: StepButtonProps): ReactElement {
   const { colors } = useTheme();
   const playHaptic = useHaptic();
   const [isHeld, setIsHeld] = useState(false);
   // A button that is disabled during a hold may not receive onPressOut.
   if (isHeld && isDisabled) setIsHeld(false);
 
-  function applyStep() {
+  function applyStep(): void {
     playHaptic("tap");
     onStep();
   }
 
-  function startHold() {
+  function startHold(): void {
     applyStep();
     setIsHeld(true);
   }

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
@@ -33,7 +34,7 @@ export function SwitchRow({
   isInset = false,
   isDisabled,
   style,
-}: SwitchRowProps) {
+}: SwitchRowProps): ReactElement {
   const { colors, scheme } = useTheme();
   const thumbColor = scheme === "dark" && !value ? colors.textPrimary : colors.surface;
   const playHaptic = useHaptic();
@@ -43,7 +44,7 @@ export function SwitchRow({
     ],
   }));
 
-  function toggleValue() {
+  function toggleValue(): void {
     playHaptic("tap");
     onChange(!value);
   }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { useFormat } from "@/i18n/use-format";
@@ -31,7 +31,7 @@ export function TextField({
   onFocus,
   onBlur,
   ...inputProps
-}: TextFieldProps) {
+}: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const { formatInteger } = useFormat();
   const [isFocused, setIsFocused] = useState(false);

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type Ref } from "react";
+import { type ReactElement, type Ref, useLayoutEffect, useState } from "react";
 import {
   StyleSheet,
   TextInput as NativeTextInput,
@@ -15,7 +15,12 @@ export interface TextInputProps extends Omit<NativeTextInputProps, "style" | "on
 }
 
 /** The borderless input inside TextField and SearchField. */
-export function TextInput({ value, onChangeText, multiline, ...inputProps }: TextInputProps) {
+export function TextInput({
+  value,
+  onChangeText,
+  multiline,
+  ...inputProps
+}: TextInputProps): ReactElement {
   const { colors, scheme } = useTheme();
 
   // Inside an Overlay, `value` arrives one commit after the keystroke. React Native would restore
@@ -26,7 +31,7 @@ export function TextInput({ value, onChangeText, multiline, ...inputProps }: Tex
     if (typedText !== null) setTypedText(null);
   }, [typedText]);
 
-  function handleChangeText(text: string) {
+  function handleChangeText(text: string): void {
     setTypedText(text);
     onChangeText(text);
   }

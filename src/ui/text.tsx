@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { getTextColor, type TextTone } from "@/theme/colors";
@@ -24,7 +25,7 @@ export function Text({
   isTabular,
   style,
   ...textProps
-}: TextProps) {
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   const isFigure = variant === "figure" || variant === "display";
   const defaultWeight =

@@ -1,7 +1,7 @@
 import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { useServices } from "@/platform/services-context";
 
@@ -18,11 +18,11 @@ interface TimeFieldProps extends FieldProps {
   readonly isDisabled?: boolean;
 }
 
-export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps) {
+export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
-  function handleConfirm(date: Date) {
+  function handleConfirm(date: Date): void {
     setIsOpen(false);
     onChange(lightFormat(date, "HH:mm"));
   }

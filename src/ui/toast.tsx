@@ -1,7 +1,7 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
 import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon";
-import { createContext, use, useEffect, useState, type ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -35,7 +35,7 @@ interface ToastProps {
 
 const ToastContext = createContext<ShowToast | null>(null);
 
-export function ToastProvider({ children }: { readonly children: ReactNode }) {
+export function ToastProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const playHaptic = useHaptic();
   const [toast, setToast] = useState<ToastProps | null>(null);
 
@@ -60,7 +60,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }) {
 }
 
 /** Sits at the top, where neither the keyboard nor an action bar covers it, and takes no touches. */
-function Toast({ message, tone }: ToastProps) {
+function Toast({ message, tone }: ToastProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // A narrow header has no room beside its title, which names the interval after "Save and next".

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -29,7 +30,7 @@ export function Touchable({
   style,
   onPress,
   ...pressableProps
-}: TouchableProps) {
+}: TouchableProps): ReactElement {
   const { colors } = useTheme();
   // The second tap of a double tap must not open a screen twice or close two.
   const runIfFocused = useFocusGuard();

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme/tokens";
@@ -12,7 +12,7 @@ interface TwoPaneProps {
 }
 
 /** Both layouts render the same tree, so the panes keep their state across a rotation. */
-export function TwoPane({ start, end, startRatio = 0.5 }: TwoPaneProps) {
+export function TwoPane({ start, end, startRatio = 0.5 }: TwoPaneProps): ReactElement {
   const { hasTwoPanes } = useLayout();
   return (
     <View style={[styles.column, hasTwoPanes && styles.row]}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -10,7 +10,7 @@ import { OverlayHost, OverlayProvider } from "./overlay";
 import { ToastProvider } from "./toast";
 
 /** Requires the services, theme and i18n providers above it. */
-export function UiProvider({ children }: { readonly children: ReactNode }) {
+export function UiProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>

@@ -22,7 +22,7 @@ export function useDiscardGuard(isDirty: boolean): (navigate: () => void) => voi
     if (isDirty) isLeaveAllowedRef.current = false;
   }, [isDirty]);
 
-  async function dispatchIfAllowed(action: NavigationAction) {
+  async function dispatchIfAllowed(action: NavigationAction): Promise<void> {
     if (!isLeaveAllowedRef.current) {
       questionControllerRef.current = new AbortController();
       if (!(await confirmDiscard(questionControllerRef.current.signal))) return;

@@ -13,7 +13,7 @@ export function useSubmit<Args extends unknown[]>(
   // Two presses can arrive before the render that disables the button.
   const isPendingRef = useRef(false);
 
-  function submit(...args: Args) {
+  function submitOnce(...args: Args): void {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setIsSubmitting(true);
@@ -23,5 +23,5 @@ export function useSubmit<Args extends unknown[]>(
     });
   }
 
-  return { submit, isSubmitting };
+  return { submit: submitOnce, isSubmitting };
 }

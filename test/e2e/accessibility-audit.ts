@@ -69,8 +69,8 @@ export function findLowContrastTexts(page: Page): Promise<string[]> {
     function blendColor(cssColor: string, opacity: number, [red, green, blue]: Rgb): Rgb {
       const [topRed = 0, topGreen = 0, topBlue = 0, alpha = 1] =
         cssColor.match(/[\d.]+/g)?.map(Number) ?? [];
-      const mix = (top: number, bottom: number) => bottom + (top - bottom) * alpha * opacity;
-      return [mix(topRed, red), mix(topGreen, green), mix(topBlue, blue)];
+      const mixChannel = (top: number, bottom: number) => bottom + (top - bottom) * alpha * opacity;
+      return [mixChannel(topRed, red), mixChannel(topGreen, green), mixChannel(topBlue, blue)];
     }
 
     function getOpacity(element: Element | null): number {
@@ -98,9 +98,13 @@ export function findLowContrastTexts(page: Page): Promise<string[]> {
     }
 
     function getLuminance([red, green, blue]: Rgb): number {
-      const linearize = (channel: number) =>
+      const linearizeChannel = (channel: number) =>
         channel <= 10 ? channel / 3294.6 : ((channel / 255 + 0.055) / 1.055) ** 2.4;
-      return 0.2126 * linearize(red) + 0.7152 * linearize(green) + 0.0722 * linearize(blue);
+      return (
+        0.2126 * linearizeChannel(red) +
+        0.7152 * linearizeChannel(green) +
+        0.0722 * linearizeChannel(blue)
+      );
     }
 
     function getContrastRatio(element: Element): number {

@@ -14,7 +14,7 @@ interface ProgressDialogProps {
   readonly progress: OperationProgress;
 }
 
-/** A stray tap on the backdrop must not discard minutes of work, so only the button cancels. */
+/** An accidental tap on the backdrop must not discard minutes of work, so only the button cancels. */
 function ignoreClose(): void {}
 
 export function ProgressDialog({ title, progress }: ProgressDialogProps): ReactElement {

@@ -59,17 +59,17 @@ export function CalendarScreen({ initialMachineId }: CalendarScreenProps): React
       ? { calendar: query.value, machines: machine ? [machine] : machines, shifts }
       : undefined;
 
-  function openClosureSheet() {
+  function openClosureSheet(): void {
     const days = { firstDay: selectedDay, lastDay: selectedDay };
     setNewClosure({ id: crypto.createId(), machineId, ...days, shiftName: null, note: "" });
   }
 
-  function openExtraShiftSheet() {
+  function openExtraShiftSheet(): void {
     const fields = { machineId, productionDay: selectedDay, name: t("calendar.extraShift") };
     setNewExtraShift({ id: crypto.createId(), ...fields, ...DEFAULT_EXTRA_SHIFT_TIMES });
   }
 
-  function closeSheetAtDay(day: string) {
+  function closeSheetAtDay(day: string): void {
     setSelectedDay(day);
     setNewClosure(undefined);
     setNewExtraShift(undefined);

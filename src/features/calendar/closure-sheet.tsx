@@ -61,12 +61,12 @@ export function ClosureSheet({
     if (reportResult(result, t("calendar.closure.saved"))) onSaved(draft.firstDay);
   });
 
-  function changeFirstDay(firstDay: string) {
+  function changeFirstDay(firstDay: string): void {
     const isSingleDay = draft.firstDay === draft.lastDay;
     updateDraft({ firstDay, lastDay: isSingleDay ? firstDay : draft.lastDay });
   }
 
-  function changeMachine(machineId: string | null) {
+  function changeMachine(machineId: string | null): void {
     const shiftName = listDistinctShiftNames(shifts, machineId).find(
       (name) => name === draft.shiftName,
     );

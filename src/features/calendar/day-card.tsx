@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { formatShiftTimes } from "@/features/setup/shift-display";
 import { useFormat } from "@/i18n/use-format";
-import { Badge } from "@/ui/badge";
+import { Badge, type BadgeProps } from "@/ui/badge";
 import { Card } from "@/ui/card";
 import { ListRow } from "@/ui/list-row";
 
@@ -15,14 +15,17 @@ interface DayCardProps {
   readonly day: string;
 }
 
-function getShiftBadge({ isExtra, machineCount, closedCount }: DayShift, t: TFunction) {
-  if (isExtra) return { tone: "info", label: t("calendar.extraShift") } as const;
+function getShiftBadge(
+  { isExtra, machineCount, closedCount }: DayShift,
+  t: TFunction,
+): BadgeProps | undefined {
+  if (isExtra) return { tone: "info", label: t("calendar.extraShift") };
   if (closedCount === 0) return undefined;
   const label =
     closedCount === machineCount
       ? t("calendar.noProduction")
       : t("calendar.closedMachineCount", { closedCount });
-  return { tone: "warning", label } as const;
+  return { tone: "warning", label };
 }
 
 /** The shifts of `day` under the present shift patterns, with the calendar applied. */

@@ -47,7 +47,7 @@ export function ExtraShiftSheet({
     if (reportResult(result, t("calendar.extra.saved"))) onSaved(draft.productionDay);
   });
 
-  function updateSchedule(changes: Partial<ExtraShift>) {
+  function updateSchedule(changes: Partial<ExtraShift>): void {
     clearFailure();
     updateDraft(changes);
   }

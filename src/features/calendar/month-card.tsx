@@ -43,7 +43,7 @@ export function MonthCard({
   const { isPhone, hasTwoPanes } = useLayout();
   const month = getPeriod("month", selectedDay);
 
-  function showMonth(period: Period) {
+  function showMonth(period: Period): void {
     onSelectDay(isDayInRange(today, period) ? today : period.firstDay);
   }
 

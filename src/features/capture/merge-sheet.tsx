@@ -40,7 +40,7 @@ export function MergeSheet(props: MergeSheetProps): ReactElement {
     setSelectedIds(selectedIds.includes(intervalId) ? otherIds : [...otherIds, intervalId]);
   }
 
-  function merge(): void {
+  function applyMerge(): void {
     applyChange(() => mergeIntervals(store, record, selectedIds), t("capture.merge.done"));
   }
 
@@ -58,7 +58,7 @@ export function MergeSheet(props: MergeSheetProps): ReactElement {
           isExpanded
           isBusy={isApplying}
           isDisabled={!merged.ok}
-          onPress={merge}
+          onPress={applyMerge}
         />
       }
     >

@@ -17,7 +17,7 @@ const MAX_FIGURE_LENGTH = 5;
 /** A lower phone shows smaller digits, which keeps the whole keypad in view. */
 const MIN_FIGURE_SAFE_AREA_HEIGHT = 800;
 
-interface NumberDisplayProps {
+export interface NumberDisplayProps {
   readonly label: string;
   readonly value: number | undefined;
   /** Shown muted while `value` is undefined. */

@@ -8,7 +8,7 @@ import { Column, Row } from "@/ui/stack";
 
 import type { DraftDispatch, DraftState, PieceField } from "./capture-draft";
 import type { CapturePreview } from "./capture-preview";
-import { NumberDisplay } from "./number-display";
+import { NumberDisplay, type NumberDisplayProps } from "./number-display";
 
 export interface PieceFieldsProps {
   readonly state: DraftState;
@@ -26,7 +26,7 @@ export function PieceFields(props: PieceFieldsProps): ReactElement {
   const { describeField } = useFailureText();
   const scrapMin = preview.totals.idealMin - preview.totals.goodIdealMin;
 
-  function getFieldProps(field: PieceField) {
+  function getFieldProps(field: PieceField): Omit<NumberDisplayProps, "label"> {
     return {
       value: state.draft[field],
       error: describeField(failures, field),

@@ -34,7 +34,7 @@ export function SplitSheet({ interval, onClose, onChanged }: SplitSheetProps): R
   const splitAtMs = resolveSplitMs(interval, time);
   const parts = divideInterval(interval, splitAtMs);
 
-  function split(): void {
+  function applySplit(): void {
     applyChange(() => splitInterval(store, interval, splitAtMs), t("capture.split.done"));
   }
 
@@ -52,7 +52,7 @@ export function SplitSheet({ interval, onClose, onChanged }: SplitSheetProps): R
           isExpanded
           isBusy={isApplying}
           isDisabled={!parts.ok}
-          onPress={split}
+          onPress={applySplit}
         />
       }
     >

@@ -40,8 +40,8 @@ export function formatCsvRows(rows: readonly CsvRow[], language: Language): stri
   const { delimiter, decimalSeparator } = DIALECTS[language];
   const textRows = rows.map((row) => row.map((cell) => formatCell(cell, decimalSeparator)));
   // All text is quoted, because import dialogs often split at commas, semicolons and tabs alike.
-  const quotes = (text: string): boolean => !NUMBER_OR_DATE_PATTERN.test(text);
-  return Papa.unparse(textRows, { delimiter, newline: LINE_END, quotes }) + LINE_END;
+  const needsQuotes = (text: string): boolean => !NUMBER_OR_DATE_PATTERN.test(text);
+  return Papa.unparse(textRows, { delimiter, newline: LINE_END, quotes: needsQuotes }) + LINE_END;
 }
 
 /** "2027-01-12 06:00:00" for "2027-01-12T06:00:00+01:00". */

@@ -42,7 +42,7 @@ export function ProductSheet({ initialForm, catalog, onClose }: ProductSheetProp
   const isUsed = catalog.usedProductIds.has(draft.id);
   const errorMessage = failureMessage ?? describeField(visibleFailures, "active");
 
-  async function saveAndClose(product: Product, options?: CorrectionOptions) {
+  async function saveAndClose(product: Product, options?: CorrectionOptions): Promise<void> {
     const result = await saveProduct(store, product, options);
     setPendingProduct(undefined);
     if (reportResult(result, t("common.saved"))) onClose();

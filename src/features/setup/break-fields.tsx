@@ -25,7 +25,7 @@ export function BreakFields({ shift, onChange, error }: BreakFieldsProps): React
   const { t } = useTranslation();
   const { breaks } = shift;
 
-  function updateBreak(changedIndex: number, changes: Partial<Breaks[number]>) {
+  function updateBreak(changedIndex: number, changes: Partial<Breaks[number]>): void {
     onChange(
       breaks.map((item, index) => (index === changedIndex ? { ...item, ...changes } : item)),
     );

@@ -27,7 +27,7 @@ export function CopyMachineAction({
   const [isOpen, setIsOpen] = useState(false);
   if (machines.length === 0) return null;
 
-  function copyMachine(machineId: string) {
+  function copyMachine(machineId: string): void {
     const machine = machines.find(({ id }) => id === machineId);
     if (machine === undefined) return;
     const source = createStoredForm(machine, store.state.getState(), language);

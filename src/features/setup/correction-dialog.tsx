@@ -48,7 +48,7 @@ export function CorrectionDialog({
   );
   const hasProducts = (machineState?.products.length ?? 0) > 0;
 
-  function closeUnlessSaving() {
+  function closeUnlessSaving(): void {
     if (!isSubmitting) onClose();
   }
 

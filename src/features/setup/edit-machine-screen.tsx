@@ -41,7 +41,7 @@ function EditMachineForm({ machine }: { readonly machine: Machine }): ReactEleme
   // The validated setup, while the user decides from when its cycle time applies.
   const [pendingSetup, setPendingSetup] = useState<MachineSetup>();
 
-  async function saveSetup(setup: MachineSetup, options?: CorrectionOptions) {
+  async function saveSetup(setup: MachineSetup, options?: CorrectionOptions): Promise<void> {
     const result = await saveMachineSetup(store, setup, options);
     setPendingSetup(undefined);
     state.handleResult(result, t("common.saved"));

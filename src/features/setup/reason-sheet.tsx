@@ -41,7 +41,7 @@ export function ReasonSheet({
   const isNew = !reasons.includes(reason);
   const categoryHint = t(`setup.reasons.categoryHint.${draft.category}`);
 
-  function applyIfValid(active: boolean) {
+  function applyIfValid(active: boolean): void {
     if (checkValidity()) onApply({ ...draft, active });
   }
 

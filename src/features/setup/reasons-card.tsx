@@ -37,12 +37,12 @@ export function ReasonsCard({ state, usage }: ReasonsCardProps): ReactElement {
   const isEditedReasonUsed =
     editedReason !== undefined && usage?.reasonIds.has(editedReason.id) === true;
 
-  function applyReasons(changedReasons: readonly ReasonSetup[]) {
+  function applyReasons(changedReasons: readonly ReasonSetup[]): void {
     updateForm({ reasons: changedReasons });
     setEditedReason(undefined);
   }
 
-  async function confirmDeactivation({ id, name }: ReasonSetup) {
+  async function confirmDeactivation({ id, name }: ReasonSetup): Promise<boolean> {
     const actionTitle = usage?.measuringTitleByReasonId.get(id);
     if (actionTitle === undefined) return true;
     return confirm({
@@ -53,7 +53,7 @@ export function ReasonsCard({ state, usage }: ReasonsCardProps): ReactElement {
     });
   }
 
-  async function deleteReason(reason: ReasonSetup) {
+  async function deleteReason(reason: ReasonSetup): Promise<void> {
     if (!isEditedReasonUsed) {
       applyReasons(removeById(reasons, reason.id));
     } else if (await confirmDeactivation(reason)) {

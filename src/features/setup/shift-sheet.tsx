@@ -44,7 +44,7 @@ export function ShiftSheet({
   const { visibleFailures, checkValidity } = useValidation(failures);
   const isNew = !shifts.includes(shift);
 
-  function applyIfValid() {
+  function applyIfValid(): void {
     if (checkValidity()) onApply(draft);
   }
 

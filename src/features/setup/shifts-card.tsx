@@ -36,7 +36,7 @@ export function ShiftsCard({ state, hint }: ShiftsCardProps): ReactElement {
   const { shifts } = form;
   const defaultsContext = { t, createId: () => crypto.createId() };
 
-  function applyShifts(changedShifts: readonly ShiftPattern[]) {
+  function applyShifts(changedShifts: readonly ShiftPattern[]): void {
     updateForm({ shifts: changedShifts });
     setEditedShift(undefined);
   }

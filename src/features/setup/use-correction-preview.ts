@@ -25,7 +25,7 @@ export function useCorrectionPreview(
   useEffect(() => {
     if (firstDay === undefined) return undefined;
     const controller = new AbortController();
-    const publishState = (nextState: PreviewState) => {
+    const publishState = (nextState: PreviewState): void => {
       if (!controller.signal.aborted) setState({ ...nextState, firstDay });
     };
     const correction = { machineId, productId, idealCycleSec, firstDay };

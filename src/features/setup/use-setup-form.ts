@@ -36,12 +36,12 @@ export function useSetupForm(initialForm: SetupForm): SetupFormState {
   const parsedForm = parseSetupForm(form, otherNames);
   const { visibleFailures, checkValidity } = useValidation(parsedForm.ok ? [] : parsedForm.failure);
 
-  function validateForm() {
+  function validateForm(): MachineSetup | undefined {
     clearFailure();
     return checkValidity() && parsedForm.ok ? parsedForm.value : undefined;
   }
 
-  function handleResult(result: Result, successMessage: string) {
+  function handleResult(result: Result, successMessage: string): void {
     if (reportResult(result, successMessage)) leave(() => router.dismissTo("/"));
   }
 

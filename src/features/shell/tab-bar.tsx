@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -12,7 +13,7 @@ import { tabs } from "./tabs";
 
 export const RAIL_WIDTH = 96;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { hasRail } = useLayout();
@@ -23,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     if (route === undefined) return null;
     const isSelected = route === state.routes[state.index];
 
-    const selectTab = () => {
+    const selectTab = (): void => {
       const event = navigation.emit({
         type: "tabPress",
         target: route.key,

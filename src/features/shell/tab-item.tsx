@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/theme/theme-provider";
@@ -14,7 +15,7 @@ interface TabItemProps {
   readonly onPress: () => void;
 }
 
-export function TabItem({ label, icon, isSelected, onPress }: TabItemProps) {
+export function TabItem({ label, icon, isSelected, onPress }: TabItemProps): ReactElement {
   const { colors } = useTheme();
   const { hasRail } = useLayout();
   const tone = isSelected ? "primary" : "secondary";

@@ -1,5 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "@/theme/theme-provider";
@@ -7,7 +7,7 @@ import { useLayout } from "@/theme/use-layout";
 
 import { TabBar } from "./tab-bar";
 
-export function TabNavigator() {
+export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const { hasRail } = useLayout();
   return (
@@ -24,7 +24,7 @@ export function TabNavigator() {
 }
 
 /** Removes the safe area inset that the tab bar already covers. */
-function TabScene({ children }: { readonly children: ReactNode }) {
+function TabScene({ children }: { readonly children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const { hasRail } = useLayout();
   const sceneInsets = hasRail ? { ...insets, left: 0 } : { ...insets, bottom: 0 };

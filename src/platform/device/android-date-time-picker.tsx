@@ -13,7 +13,7 @@ export function AndroidDateTimePicker(props: DateTimePickerProps): null {
   useEffect(() => {
     let isOpen = true;
 
-    function finish(notify: () => void): void {
+    function finishPicker(notify: () => void): void {
       if (!isOpen) return;
       isOpen = false;
       notify();
@@ -24,11 +24,11 @@ export function AndroidDateTimePicker(props: DateTimePickerProps): null {
       mode,
       is24Hour: true,
       firstDayOfWeek: 1,
-      onValueChange: (_event, date) => finish(() => confirm(date)),
-      onDismiss: () => finish(() => cancel()),
-      onError: () => finish(() => cancel()),
+      onValueChange: (_event, date) => finishPicker(() => confirm(date)),
+      onDismiss: () => finishPicker(() => cancel()),
+      onError: () => finishPicker(() => cancel()),
     });
-    return () => finish(() => void DateTimePickerAndroid.dismiss(mode));
+    return () => finishPicker(() => void DateTimePickerAndroid.dismiss(mode));
   }, [mode]);
 
   return null;

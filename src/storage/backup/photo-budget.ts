@@ -35,7 +35,7 @@ function isWithinLimits({ entryCount, sizeBytes }: Usage): boolean {
 }
 
 /** Sums the directory listings, which is quick and reads no record. */
-async function doAllPhotosFit(source: PlantData, storedMonths: StoredMonths): Promise<boolean> {
+async function canFitAllPhotos(source: PlantData, storedMonths: StoredMonths): Promise<boolean> {
   const usage = getDataUsage(storedMonths);
   for (const machineId of storedMonths.keys()) {
     const directory = getMachinePhotoDirectory(source.databaseName, machineId);
@@ -69,7 +69,7 @@ export async function findFirstPhotoDay(
   source: PlantData,
   storedMonths: StoredMonths,
 ): Promise<string | undefined> {
-  if (await doAllPhotosFit(source, storedMonths)) return undefined;
+  if (await canFitAllPhotos(source, storedMonths)) return undefined;
   const sizesByDay = await readPhotoSizesByDay(source, storedMonths);
   const usage = getDataUsage(storedMonths);
   for (const day of [...sizesByDay.keys()].sort().reverse()) {

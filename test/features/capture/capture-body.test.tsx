@@ -12,13 +12,13 @@ test.each([
   "useIsCaptureBodyFixed is $expected in a portrait window of $windowHeight dp with 72 dp of system bars",
   ({ windowHeight, expected }) => {
     Dimensions.set({ window: { width: 800, height: windowHeight, scale: 1, fontScale: 1 } });
-    const wrapper = ({ children }: PropsWithChildren) => (
+    const Wrapper = ({ children }: PropsWithChildren) => (
       <SafeAreaInsetsContext value={{ top: 24, right: 0, bottom: 48, left: 0 }}>
         {children}
       </SafeAreaInsetsContext>
     );
 
-    const { result } = renderHook(useIsCaptureBodyFixed, { wrapper });
+    const { result } = renderHook(useIsCaptureBodyFixed, { wrapper: Wrapper });
 
     expect(result.current).toBe(expected);
   },

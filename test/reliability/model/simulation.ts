@@ -61,8 +61,8 @@ export type Operation = (step: Step) => Promise<Result<unknown> | undefined>;
 export function createChoices(seed: number): Choices {
   const random = createRandom(String(seed));
   return {
-    getInteger: (min, max) => random.nextInteger(min, max),
-    getBoolean: (trueRatio = 0.5) => random.nextRatio() < trueRatio,
+    getInteger: (min, max) => random.drawInteger(min, max),
+    getBoolean: (trueRatio = 0.5) => random.drawRatio() < trueRatio,
     getItem: (items) => random.pickItem(items) ?? items[0],
     findItem: (items) => random.pickItem(items),
   };

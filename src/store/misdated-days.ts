@@ -10,7 +10,7 @@ import type { Repository } from "@/storage/repository";
 
 import type { StoreContext } from "./app-store";
 
-// A stray day is a record without entries that was generated while the clock was wrong.
+// A misdated day is a record without entries that was generated while the clock was wrong.
 
 /** A day this long before the machine's creation stems from a clock reset, such as to 2000-01-01. */
 const CLOCK_RESET_DAY_COUNT = 366;
@@ -70,8 +70,8 @@ async function removeLeadingDays(
   await stageDayRemoval(repository, machineId, { firstDay, lastDay });
 }
 
-/** Stages the removal of the stray days at both ends of the machine's history. */
-export async function removeStrayDays(context: StoreContext, machine: Machine): Promise<void> {
+/** Stages the removal of the misdated days at both ends of the machine's history. */
+export async function removeMisdatedDays(context: StoreContext, machine: Machine): Promise<void> {
   await removeTrailingDays(context, machine.id);
   await removeLeadingDays(context, machine);
 }
