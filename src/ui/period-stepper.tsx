@@ -42,7 +42,12 @@ export function PeriodStepper({
   const { colors } = useTheme();
   const texts = (
     <Row justify="center" align="baseline" isWrapping style={styles.texts}>
-      <Text weight="medium" align="center" aria-live="polite" numberOfLines={2}>
+      <Text
+        weight="medium"
+        align="center"
+        aria-live="polite"
+        numberOfLines={detail === undefined ? 2 : 1}
+      >
         {label}
       </Text>
       {detail !== undefined && (
