@@ -22,9 +22,9 @@ interface ChartProps {
 }
 
 export function Chart({ label, minHeight, buildScene, onTargetPress }: ChartProps): ReactElement {
-  const window = useLayout();
+  const { width: windowWidth } = useLayout();
   const [measuredSize, setMeasuredSize] = useState<Size>();
-  const size = measuredSize ?? { width: window.width, height: minHeight };
+  const size = measuredSize ?? { width: windowWidth, height: minHeight };
   const { shapes, targets } = buildScene(size);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
